@@ -1,0 +1,1 @@
+export { createMusicGate, GATE_LEVEL_DB, type GateReading, type MusicGate } from './music-gate.ts';
