@@ -1,0 +1,1 @@
+export type AlbumsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ArtworkTables = Record<never, never>;

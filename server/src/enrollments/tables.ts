@@ -1,0 +1,1 @@
+export type EnrollmentsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export * from '../../packages/fingerprint/src/index.ts';

@@ -1,0 +1,1 @@
+export type NotesTables = Record<never, never>;

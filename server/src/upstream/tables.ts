@@ -1,0 +1,1 @@
+export type UpstreamTables = Record<never, never>;
