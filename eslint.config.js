@@ -1,0 +1,35 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+module.exports = defineConfig([
+  globalIgnores([
+    'server/',
+    '**/dist/',
+    '**/.expo/',
+    'ios/',
+    'android/',
+    'src/lib/api/schema.d.ts',
+  ]),
+  expoConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['index.ts', 'src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: '__DEV__', message: 'Pass stand-ins in from dev/.' },
+      ],
+      'no-restricted-imports': ['error', { patterns: ['**/dev/**', '@test/*'] }],
+    },
+  },
+]);

@@ -1,0 +1,50 @@
+import { YStack } from '@tamagui/stacks';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useColors } from '@/hooks/use-colors';
+
+import type { IconName } from './icon';
+import { SleeveIllustration } from './sleeve-illustration';
+import { Text } from './text';
+
+const MAX_TEXT_WIDTH = 320;
+
+interface EmptyStateProps {
+  /** Printed on the illustration's sleeve. */
+  icon: IconName;
+  title: string;
+  message: string;
+  /** Buttons below the message. */
+  children?: ReactNode;
+}
+
+/** Fills a screen that has nothing to show: empty, failed or offline. */
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  return (
+    <YStack flexGrow={1} alignItems="center" justifyContent="center" gap="$lg" padding="$lg">
+      <SleeveIllustration icon={icon} />
+      <YStack maxWidth={MAX_TEXT_WIDTH} gap="$sm">
+        <Text variant="section" role="heading" isCentered>
+          {title}
+        </Text>
+        <Text tone="secondaryText" isCentered>
+          {message}
+        </Text>
+      </YStack>
+      {children && <YStack gap="$sm">{children}</YStack>}
+    </YStack>
+  );
+}
+
+export function LoadingState({ label }: { label: string }): ReactElement {
+  const colors = useColors();
+  return (
+    <YStack flexGrow={1} alignItems="center" justifyContent="center" gap="$md" padding="$xl">
+      <ActivityIndicator size="large" color={colors.accent} aria-label={label} />
+      <Text tone="secondaryText" isCentered>
+        {label}
+      </Text>
+    </YStack>
+  );
+}

@@ -1,0 +1,92 @@
+import { XStack } from '@tamagui/stacks';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FIXED_COLORS } from '@/constants/colors';
+import { MAX_FORM_WIDTH, RADIUS, SPACE, TWO_COLUMN_MIN_WIDTH } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+const ENTER_DURATION_MS = 240;
+
+interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A bottom sheet on phones, and a centred dialog on wide screens. */
+export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isDialog = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
+  return (
+    <Modal
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          { paddingTop: insets.top + SPACE.md },
+          isDialog && styles.dialogScrim,
+        ]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          entering={isDialog ? undefined : SlideInDown.duration(ENTER_DURATION_MS)}
+          style={[styles.sheet, { backgroundColor: colors.card }, isDialog && styles.dialog]}
+        >
+          <XStack alignItems="center" paddingLeft="$lg" paddingRight="$ms" paddingTop="$ms">
+            <Text variant="headline" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" tone="secondaryText" isPlain onPress={onClose} />
+          </XStack>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              !isDialog && { paddingBottom: insets.bottom + SPACE.lg },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: FIXED_COLORS.scrim },
+  dialogScrim: { justifyContent: 'center', alignItems: 'center' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.xxl, borderTopRightRadius: RADIUS.xxl },
+  dialog: { width: MAX_FORM_WIDTH, borderRadius: RADIUS.xxl, marginBottom: SPACE.md },
+  title: { flex: 1 },
+  content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
+import { useColors } from '@/hooks/use-colors';
+
+export type Tone = 'text' | 'secondaryText' | 'accent' | 'onAccent' | 'danger';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const color = useColors()[tone];
+  return (
+    <NativeText
+      style={[TEXT_VARIANTS[variant], { color }, isCentered && { textAlign: 'center' }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { format } from 'date-fns';
+
+import { FREE_RECORDS_PER_MONTH, type QuotaStatus } from './quota-rules';
+
+export function formatDayAndMonth(timeMs: number): string {
+  return format(timeMs, 'd MMMM');
+}
+
+export function describeQuota(status: QuotaStatus): string {
+  switch (status.kind) {
+    case 'subscribed':
+      return 'Unlimited records';
+    case 'trial':
+      return `Unlimited until ${formatDayAndMonth(status.endsAtMs)}, then ${FREE_RECORDS_PER_MONTH} records a month`;
+    case 'free': {
+      // Linked devices can exceed the limit together while offline.
+      const usedCount = Math.min(status.usedCount, FREE_RECORDS_PER_MONTH);
+      return `${usedCount} of ${FREE_RECORDS_PER_MONTH} records used, resets ${formatDayAndMonth(status.resetsAtMs)}`;
+    }
+  }
+}

@@ -1,0 +1,43 @@
+import type { AnalysisFrame, GateReading } from '@gatefold/fingerprint';
+import type { StoreApi } from 'zustand';
+
+import type { Album } from '@/lib/api/api-types';
+
+import type { NowPlaying } from './now-playing';
+
+/** 'unavailable' means that access is granted but no input could be opened. */
+export type MicrophoneAccess = 'undetermined' | 'granted' | 'denied' | 'unavailable';
+
+export interface InputLevel {
+  levelDb: number;
+  /** True when music seems to be playing below the gate level. */
+  isTooQuiet: boolean;
+}
+
+/** The analysis of one microphone buffer. */
+export interface AnalyzedAudio {
+  frames: AnalysisFrame[];
+  gateReading: GateReading;
+  /** Clock time of the buffer's last sample. */
+  endedAtMs: number;
+}
+
+export interface Listening {
+  nowPlayingStore: StoreApi<NowPlaying>;
+  microphoneStore: StoreApi<{ access: MicrophoneAccess; isCapturing: boolean }>;
+  /** Updated with every microphone buffer. */
+  levelStore: StoreApi<InputLevel>;
+  subscribeToAudio(listener: (audio: AnalyzedAudio) => void): () => void;
+  requestMicrophoneAccess(): Promise<void>;
+  flipSide(): void;
+  /** Ends the wait after Not found. */
+  retryRecognition(): void;
+  /** Lays out the current song on `album` and keeps the position. False when `album` lacks it. */
+  changeAlbum(album: Album): boolean;
+  /** Starts a manual session at the beginning of the track at `trackPosition`. */
+  startTrack(album: Album, trackPosition: number): void;
+  /** Starts a manual session on `sideLabel` when the next music begins. */
+  startSide(album: Album, sideLabel: string, options: { isEnrolling: boolean }): void;
+  endSession(): void;
+  stop(): void;
+}

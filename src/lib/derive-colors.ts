@@ -1,0 +1,71 @@
+import { Colord, extend } from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+
+import { BASE_COLORS, type Colors, type ColorScheme } from '@/constants/colors';
+
+extend([a11yPlugin]);
+
+const MIN_TEXT_CONTRAST = 4.5;
+const LIGHTNESS_STEP = 0.02;
+
+/** HSL lightness and the saturation limit of each tinted surface, in percent. */
+const SURFACES = {
+  light: { backgroundTint: [84, 70], background: [96, 30], card: [100, 0], inset: [90, 22] },
+  dark: { backgroundTint: [18, 60], background: [3, 30], card: [12, 14], inset: [18, 12] },
+} as const;
+
+function getChroma(color: Colord): number {
+  const { r, g, b } = color.toRgb();
+  return Math.max(r, g, b) - Math.min(r, g, b);
+}
+
+function tintSurface(
+  source: Colord,
+  [lightness, maxSaturation]: readonly [number, number],
+): string {
+  const { h, s } = source.toHsl();
+  // HSL saturation is high even for a near-white or near-black grey; chroma is not.
+  const saturation = Math.min(s, maxSaturation, getChroma(source));
+  return new Colord({ h, s: saturation, l: lightness }).toHex();
+}
+
+function raiseContrast(
+  color: Colord,
+  surfaces: string[],
+  scheme: ColorScheme,
+  min: number,
+): Colord {
+  const isReadable = surfaces.every((surface) => color.contrast(surface) >= min);
+  if (isReadable) return color;
+  const next = scheme === 'dark' ? color.lighten(LIGHTNESS_STEP) : color.darken(LIGHTNESS_STEP);
+  return raiseContrast(next, surfaces, scheme, min);
+}
+
+/** Derives the colour roles from an album's palette, with text at 4.5:1 on every surface. */
+export function deriveColors(palette: readonly string[] | null, scheme: ColorScheme): Colors {
+  const base = BASE_COLORS[scheme];
+  if (palette === null) return base;
+
+  const source = palette
+    .map((hex) => new Colord(hex))
+    .reduce((best, color) => (getChroma(color) > getChroma(best) ? color : best));
+  const surfaces = {
+    backgroundTint: tintSurface(source, SURFACES[scheme].backgroundTint),
+    background: tintSurface(source, SURFACES[scheme].background),
+    card: tintSurface(source, SURFACES[scheme].card),
+    inset: tintSurface(source, SURFACES[scheme].inset),
+  };
+  const makeReadable = (color: Colord, min = MIN_TEXT_CONTRAST): Colord =>
+    raiseContrast(color, Object.values(surfaces), scheme, min);
+  // The margin keeps accent text readable on `accentSoft` too.
+  const accent = makeReadable(source, MIN_TEXT_CONTRAST + 1);
+
+  return {
+    ...base,
+    ...surfaces,
+    secondaryText: makeReadable(new Colord(base.secondaryText)).toHex(),
+    danger: makeReadable(new Colord(base.danger)).toHex(),
+    accent: accent.toHex(),
+    accentSoft: accent.alpha(scheme === 'dark' ? 0.14 : 0.1).toRgbString(),
+  };
+}

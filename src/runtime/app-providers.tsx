@@ -1,0 +1,38 @@
+import { TamaguiProvider } from '@tamagui/core';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { ColorScheme } from '@/constants/colors';
+import { tamaguiConfig } from '@/constants/tamagui-config';
+import { ColorsContext } from '@/hooks/use-colors';
+import { deriveColors } from '@/lib/derive-colors';
+
+import type { Runtime } from './create-runtime';
+import { RuntimeContext } from './runtime-context';
+
+interface AppProvidersProps {
+  runtime: Runtime;
+  /** Overrides the system's scheme. */
+  scheme?: ColorScheme;
+  children: ReactNode;
+}
+
+export function AppProviders({ runtime, scheme, children }: AppProvidersProps): ReactElement {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const palette = useStore(runtime.listening.nowPlayingStore, ({ album }) =>
+    album?.artUrl ? album.palette : null,
+  );
+  return (
+    <RuntimeContext value={runtime}>
+      <QueryClientProvider client={runtime.queryClient}>
+        <TamaguiProvider config={tamaguiConfig} defaultTheme="base">
+          <ColorsContext value={deriveColors(palette, scheme ?? systemScheme)}>
+            {children}
+          </ColorsContext>
+        </TamaguiProvider>
+      </QueryClientProvider>
+    </RuntimeContext>
+  );
+}
