@@ -1,6 +1,28 @@
 import type { Context } from '../context.ts';
-import type { Route } from '../http/route.ts';
+import { HttpError } from '../http/errors.ts';
+import { defineRoute, type Route } from '../http/route.ts';
+import { recognitionMatchSchema, recognitionRequestSchema } from './schemas.ts';
 
-export function createRecognitionRoutes(_context: Context): Route[] {
-  return [];
+const BODY_LIMIT_BYTES = 8192;
+
+export function createRecognitionRoutes(context: Context): Route[] {
+  return [
+    defineRoute({
+      method: 'post',
+      path: '/recognize',
+      operationId: 'recognize',
+      summary: 'Identify the track that a fingerprint was taken from',
+      body: recognitionRequestSchema,
+      bodyLimitBytes: BODY_LIMIT_BYTES,
+      rateLimits: [{ per: 'install', limit: context.config.recognizeRateLimitPerMinute }],
+      response: recognitionMatchSchema,
+      errors: {
+        404: 'No indexed recording matches the fingerprint.',
+        503: 'Too many recognitions are waiting.',
+      },
+      async handle() {
+        throw new HttpError(404, 'no_match', 'No indexed recording matches the fingerprint.');
+      },
+    }),
+  ];
 }

@@ -1,0 +1,77 @@
+import type { Database } from '../../db/database.ts';
+import { HASH_VERSION } from '../matching/triplet-hash.ts';
+import { decodeChunks, readChunks } from './chunks.ts';
+import { selectSegmentsToMerge } from './merge-policy.ts';
+import { mergeSegments } from './merge.ts';
+import { createRecordingSegment } from './recordings.ts';
+import { deleteSegments, tryLockOwnerSegments, type Segment } from './segments.ts';
+import { hasOwner } from './sql.ts';
+
+function isOutdated(segment: Segment): boolean {
+  return segment.hash_version < HASH_VERSION;
+}
+
+/** Hashes the recordings of `segment` again from their stored peaks. */
+async function rehashSegment(trx: Database, segment: Segment): Promise<void> {
+  const recordings = await trx
+    .selectFrom('recordings')
+    .selectAll()
+    .where('segment_id', '=', segment.id)
+    .execute();
+  for (const { id, frame_count: frameCount } of recordings) {
+    const peaks = decodeChunks((await readChunks(trx, [id])).get(id) ?? []);
+    const segmentId = await createRecordingSegment(trx, { peaks, frameCount }, segment.owner_id);
+    await trx
+      .updateTable('recordings')
+      .set({ segment_id: segmentId, start_position: 0 })
+      .where('id', '=', id)
+      .execute();
+  }
+  await deleteSegments(trx, [segment.id]);
+}
+
+/** Does one rehash or merge. Returns false when none is due or another transaction holds the owner's lock. */
+async function runCompactionStep(trx: Database, ownerId: string | null): Promise<boolean> {
+  if (!(await tryLockOwnerSegments(trx, ownerId))) return false;
+  const segments = await trx
+    .selectFrom('index_segments')
+    .selectAll()
+    .where(hasOwner(ownerId))
+    .where('hash_version', '<=', HASH_VERSION)
+    .execute();
+
+  const outdatedSegment = segments.find(isOutdated);
+  if (outdatedSegment) {
+    await rehashSegment(trx, outdatedSegment);
+    return true;
+  }
+  const sources = selectSegmentsToMerge(segments);
+  if (sources.length > 0) await mergeSegments(trx, sources);
+  return sources.length > 0;
+}
+
+async function findOwnersToCompact(db: Database): Promise<(string | null)[]> {
+  const segmentsByOwner = new Map<string | null, Segment[]>();
+  for (const segment of await db.selectFrom('index_segments').selectAll().execute()) {
+    const segments = segmentsByOwner.get(segment.owner_id) ?? [];
+    segments.push(segment);
+    segmentsByOwner.set(segment.owner_id, segments);
+  }
+  return [...segmentsByOwner]
+    .filter(
+      ([, segments]) => segments.some(isOutdated) || selectSegmentsToMerge(segments).length > 0,
+    )
+    .map(([ownerId]) => ownerId);
+}
+
+/**
+ * Merges small segments, because a query's cost grows with their number. Call it after a bulk import.
+ * Queries and `addRecording` continue meanwhile, and several processes may call it at once.
+ */
+export async function compactIndex(db: Database): Promise<void> {
+  for (const ownerId of await findOwnersToCompact(db)) {
+    let hasChanged = true;
+    while (hasChanged)
+      hasChanged = await db.transaction().execute((trx) => runCompactionStep(trx, ownerId));
+  }
+}
