@@ -1,0 +1,18 @@
+import { AppRegistry } from 'react-native';
+
+import type { Runtime } from '@/runtime/create-runtime';
+
+import { TV_ROOT_NAME } from './external-display';
+import { TvRoot } from './tv-root';
+
+/** Lets the external display mount the TV's root on `runtimePromise`. */
+export function registerTvRoot(runtimePromise: Promise<Runtime>): void {
+  AppRegistry.registerComponent(TV_ROOT_NAME, () => () => (
+    <TvRoot runtimePromise={runtimePromise} />
+  ));
+}
+
+/** Phones run both roots on one JavaScript runtime, so the app never starts as a TV window. */
+export function tryStartTvWindow(): boolean {
+  return false;
+}
