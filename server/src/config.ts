@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+const BYTES_PER_MB = 1_000_000;
+
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 const positiveInteger = z.coerce.number().int().positive();
 
@@ -19,10 +21,14 @@ const environmentSchema = z.object({
     .default(['*']),
   RATE_LIMIT_PER_MINUTE: positiveInteger.default(1200),
   RECOGNIZE_RATE_LIMIT_PER_MINUTE: positiveInteger.default(60),
+  SYNC_GROUP_LIMIT_MB: positiveInteger.default(100),
+  SYNC_DAILY_LIMIT_MB_PER_IP: positiveInteger.default(250),
+  SYNC_TOTAL_LIMIT_MB: positiveInteger.default(20_000),
   DISCOGS_TOKEN: z.string().optional(),
   DISCOGS_BASE_URL: httpUrl.default('https://api.discogs.com'),
   OPERATOR_CONTACT: z.string().optional(),
   WIKIPEDIA_BASE_URL: httpUrl.default('https://en.wikipedia.org'),
+  UPSTREAM_TIMEOUT_MS: positiveInteger.max(8000).default(4000),
 });
 
 export interface Config {
@@ -37,10 +43,16 @@ export interface Config {
   rateLimitPerMinute: number;
   /** `POST /recognize` requests per install. */
   recognizeRateLimitPerMinute: number;
+  syncGroupLimitBytes: number;
+  syncDailyLimitBytesPerIp: number;
+  /** The size on disk of the sync records of all groups. */
+  syncTotalLimitBytes: number;
   discogsToken: string | null;
   discogsBaseUrl: string;
   operatorContact: string | null;
   wikipediaBaseUrl: string;
+  /** For one request to Discogs or Wikipedia, including its body. */
+  upstreamTimeoutMs: number;
 }
 
 export class ConfigError extends Error {}
@@ -64,9 +76,13 @@ export function loadConfig(environment: Record<string, string | undefined>): Con
     corsOrigins: values.CORS_ORIGINS,
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
     recognizeRateLimitPerMinute: values.RECOGNIZE_RATE_LIMIT_PER_MINUTE,
+    syncGroupLimitBytes: values.SYNC_GROUP_LIMIT_MB * BYTES_PER_MB,
+    syncDailyLimitBytesPerIp: values.SYNC_DAILY_LIMIT_MB_PER_IP * BYTES_PER_MB,
+    syncTotalLimitBytes: values.SYNC_TOTAL_LIMIT_MB * BYTES_PER_MB,
     discogsToken: values.DISCOGS_TOKEN ?? null,
     discogsBaseUrl: values.DISCOGS_BASE_URL,
     operatorContact: values.OPERATOR_CONTACT ?? null,
     wikipediaBaseUrl: values.WIKIPEDIA_BASE_URL,
+    upstreamTimeoutMs: values.UPSTREAM_TIMEOUT_MS,
   };
 }

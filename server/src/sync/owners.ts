@@ -45,6 +45,7 @@ export async function ensureOwnerId(db: Database, installHash: string): Promise<
 
 /** Locks groups until `trx` ends, in id order so that two callers cannot deadlock. */
 export async function lockGroups(trx: Database, groupIds: string[]): Promise<void> {
+  if (groupIds.length === 0) return;
   await trx
     .selectFrom('sync_groups')
     .select('id')

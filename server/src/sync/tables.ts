@@ -8,7 +8,7 @@ export interface SyncTables {
   sync_groups: {
     id: Generated<string>;
     last_sequence: Generated<number>;
-    stored_bytes: Generated<number>;
+    stored_bytes: Generated<string>;
   };
   sync_devices: {
     install_hash: string;

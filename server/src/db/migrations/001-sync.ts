@@ -5,7 +5,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table sync_groups (
       id uuid primary key default gen_random_uuid(),
       last_sequence integer not null default 0,
-      stored_bytes integer not null default 0
+      stored_bytes bigint not null default 0
     );
 
     create table sync_devices (
