@@ -1,9 +1,20 @@
 import type { Context } from '../context.ts';
+import { decodeQuery, FingerprintFormatError, type Fingerprint } from '../fingerprint.ts';
 import { HttpError } from '../http/errors.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { recognitionMatchSchema, recognitionRequestSchema } from './schemas.ts';
+import { recognizeQuery } from './service.ts';
 
 const BODY_LIMIT_BYTES = 8192;
+
+function parseQuery(fingerprint: string): Fingerprint {
+  try {
+    return decodeQuery(fingerprint);
+  } catch (error) {
+    if (!(error instanceof FingerprintFormatError)) throw error;
+    throw new HttpError(400, 'invalid_fingerprint', error.message);
+  }
+}
 
 export function createRecognitionRoutes(context: Context): Route[] {
   return [
@@ -20,8 +31,17 @@ export function createRecognitionRoutes(context: Context): Route[] {
         404: 'No indexed recording matches the fingerprint.',
         503: 'Too many recognitions are waiting.',
       },
-      async handle() {
-        throw new HttpError(404, 'no_match', 'No indexed recording matches the fingerprint.');
+      async handle({ body: { fingerprint, currentAlbumId, speedRatio }, installHash }) {
+        const query = parseQuery(fingerprint);
+        const match = await recognizeQuery(context.db, {
+          query,
+          installHash,
+          currentAlbumId,
+          speedRatio,
+        });
+        if (!match)
+          throw new HttpError(404, 'no_match', 'No indexed recording matches the fingerprint.');
+        return match;
       },
     }),
   ];
