@@ -34,10 +34,10 @@ export interface Listening {
   retryRecognition(): void;
   /** Lays out the current song on `album` and keeps the position. False when `album` lacks it. */
   changeAlbum(album: Album): boolean;
-  /** Starts a manual session at the beginning of the track at `trackPosition`. */
-  startTrack(album: Album, trackPosition: number): void;
-  /** Starts a manual session on `sideLabel` when the next music begins. */
-  startSide(album: Album, sideLabel: string, options: { isEnrolling: boolean }): void;
+  /** Starts a manual session at the track at `trackPosition`. False when the quota refuses. */
+  startTrack(album: Album, trackPosition: number): boolean;
+  /** Starts a manual session on `sideLabel` with the next music. False when the quota refuses. */
+  startSide(album: Album, sideLabel: string, options: { isEnrolling: boolean }): boolean;
   endSession(): void;
   stop(): void;
 }
