@@ -1,21 +1,17 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { AlbumsTables } from '../albums/tables.ts';
 import type { ArtworkTables } from '../artwork/tables.ts';
 import type { CatalogTables } from '../catalog/tables.ts';
 import type { Config } from '../config.ts';
 import type { EnrollmentsTables } from '../enrollments/tables.ts';
-import type { NotesTables } from '../notes/tables.ts';
 import type { RecognitionTables } from '../recognition/tables.ts';
 import type { SyncTables } from '../sync/tables.ts';
 import type { UpstreamTables } from '../upstream/tables.ts';
 
-export type Tables = AlbumsTables &
-  ArtworkTables &
+export type Tables = ArtworkTables &
   CatalogTables &
   EnrollmentsTables &
-  NotesTables &
   RecognitionTables &
   SyncTables &
   UpstreamTables;

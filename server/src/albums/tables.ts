@@ -1,1 +1,0 @@
-export type AlbumsTables = Record<never, never>;

@@ -1,0 +1,162 @@
+import type { DiscogsSubTrack, DiscogsTrack } from '../../upstream/discogs-schemas.ts';
+import { parseDuration, sumDurations } from './duration.ts';
+import {
+  createPositionNormalizer,
+  formatTrackPosition,
+  parsePosition,
+  parseRomanNumeral,
+  type Position,
+} from './position.ts';
+
+/** The tracklist rows that make one track. */
+export interface RowGroup {
+  position: Position | null;
+  title: string;
+  durationMs: number | null;
+  /** An untimed track's share of a duration that covers several rows. */
+  durationHintMs: number | null;
+  /** Most specific first: the track's rows, then its index row, then its heading. */
+  rows: DiscogsSubTrack[];
+}
+
+interface Row {
+  source: DiscogsSubTrack;
+  position: Position | null;
+  durationMs: number | null;
+}
+
+function isPartOfSameTrack(previous: Position | null, position: Position | null): boolean {
+  if (!previous || !position?.part) return false;
+  return formatTrackPosition(previous) === formatTrackPosition(position);
+}
+
+function clusterParts(rows: Row[]): Row[][] {
+  const clusters: Row[][] = [];
+  for (const row of rows) {
+    const cluster = clusters.at(-1);
+    if (cluster && isPartOfSameTrack(cluster[0]?.position ?? null, row.position)) cluster.push(row);
+    else clusters.push([row]);
+  }
+  return clusters;
+}
+
+/** True for "c1" within "c" and "1.2" within "1"; false for "10" and "1". */
+function isNestedPart(part: string, outerPart: string): boolean {
+  if (outerPart === '' || part === outerPart || !part.startsWith(outerPart)) return false;
+  return !/^(?:\d\d|[a-z][a-z])/.test(part.slice(outerPart.length - 1));
+}
+
+function sumParts(parts: Row[]): Pick<RowGroup, 'durationMs' | 'durationHintMs'> {
+  const contains = (outer: Row, inner: Row): boolean =>
+    isNestedPart(inner.position?.part ?? '', outer.position?.part ?? '');
+  const countedParts = parts.filter(
+    (part) =>
+      !parts.some((other) => other.durationMs !== null && contains(other, part)) &&
+      (part.durationMs !== null || !parts.some((other) => contains(part, other))),
+  );
+  const timedParts = countedParts.filter((part) => part.durationMs !== null);
+  if (timedParts.length === 0) return { durationMs: null, durationHintMs: null };
+
+  const totalMs = sumDurations(timedParts);
+  // A medley's total is customarily printed on its first part alone.
+  const isTotalOnFirstPart = timedParts.length === 1 && timedParts[0] === parts[0];
+  if (timedParts.length === countedParts.length || isTotalOnFirstPart) {
+    return { durationMs: totalMs, durationHintMs: null };
+  }
+  const durationHintMs = Math.round((totalMs / timedParts.length) * countedParts.length);
+  return { durationMs: null, durationHintMs };
+}
+
+function mergeRows(parent: Row | undefined, parts: Row[], position: Position | null): RowGroup {
+  return {
+    position,
+    title: parent?.source.title || parts.map((part) => part.source.title).join(' / '),
+    ...(parent?.durationMs
+      ? { durationMs: parent.durationMs, durationHintMs: null }
+      : sumParts(parts)),
+    rows: [...parts, ...(parent ? [parent] : [])].map((row) => row.source),
+  };
+}
+
+function mergeCluster(cluster: Row[]): RowGroup {
+  const [first, ...rest] = cluster;
+  const position = first?.position ?? null;
+  return position?.part
+    ? mergeRows(undefined, cluster, position)
+    : mergeRows(first, rest, position);
+}
+
+/** Movements numbered "I, II", "a, b" or, on a lettered record, "1, 2" have no place of their own. */
+function hasOwnPosition(child: Row, siblings: Row[], isSidedList: boolean): boolean {
+  if (!child.position) return false;
+  const isMovementList =
+    siblings.length > 1 &&
+    siblings.every(({ source }) => parseRomanNumeral(source.position.replace(/\.$/, '')));
+  return !isMovementList && !(isSidedList && child.position.medium === 'unknown');
+}
+
+function groupIndexRow(indexRow: Row, children: Row[], isSidedList: boolean): RowGroup[] {
+  if (!children.some((child) => hasOwnPosition(child, children, isSidedList))) {
+    return [mergeRows(indexRow, children, indexRow.position)];
+  }
+  const clusters = clusterParts(children);
+  if (clusters.length === 1 && children.some((child) => child.position?.part)) {
+    return [mergeRows(indexRow, children, children[0]?.position ?? null)];
+  }
+  const groups = clusters.map(mergeCluster);
+  const untimedCount = groups.filter((group) => group.durationMs === null).length;
+  const remainingMs = (indexRow.durationMs ?? 0) - sumDurations(groups);
+  const shareMs =
+    untimedCount > 0 && remainingMs > 0 ? Math.ceil(remainingMs / untimedCount) : null;
+  return groups.map((group) => ({
+    ...group,
+    durationMs: group.durationMs ?? (groups.length === 1 ? indexRow.durationMs : null),
+    durationHintMs: group.durationHintMs ?? shareMs,
+    rows: [...group.rows, indexRow.source],
+  }));
+}
+
+/** Old recordings have no `type_`; their headings are the rows without position or duration. */
+export function isHeading(row: DiscogsSubTrack, tracklist: DiscogsTrack[]): boolean {
+  if (row.type_ !== '') return row.type_ === 'heading';
+  return !row.position && !row.duration && tracklist.some((other) => other.position !== '');
+}
+
+/** Turns a Discogs tracklist into one group for each track, on every medium. */
+export function groupRows(tracklist: DiscogsTrack[]): RowGroup[] {
+  const hasIndexRows = tracklist.some((row) => row.sub_tracks.length > 0);
+  const normalizePosition = createPositionNormalizer(
+    hasIndexRows ? [] : tracklist.map((row) => row.position),
+  );
+  const parseRow = (source: DiscogsSubTrack): Row => ({
+    source,
+    position: parsePosition(normalizePosition(source.position)),
+    durationMs: parseDuration(source.duration),
+  });
+  const isSidedList = tracklist.some((row) => parseRow(row).position?.side);
+
+  const groups: RowGroup[] = [];
+  let headingRows: DiscogsSubTrack[] = [];
+  let flatRows: Row[] = [];
+  const appendGroups = (newGroups: RowGroup[]): void => {
+    groups.push(...newGroups.map((group) => ({ ...group, rows: [...group.rows, ...headingRows] })));
+  };
+  const flushFlatRows = (): void => {
+    appendGroups(clusterParts(flatRows).map(mergeCluster));
+    flatRows = [];
+  };
+
+  for (const row of tracklist) {
+    if (row.sub_tracks.length > 0) {
+      flushFlatRows();
+      appendGroups(groupIndexRow(parseRow(row), row.sub_tracks.map(parseRow), isSidedList));
+    } else if (isHeading(row, tracklist)) {
+      flushFlatRows();
+      headingRows = [row];
+    } else {
+      flatRows.push(parseRow(row));
+    }
+  }
+  flushFlatRows();
+  return groups;
+}

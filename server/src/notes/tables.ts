@@ -1,1 +1,0 @@
-export type NotesTables = Record<never, never>;

@@ -1,0 +1,157 @@
+import { createHash } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import type { BaseContext } from '../context.ts';
+import { UpstreamError } from './errors.ts';
+
+/** Increment when the shape of a cached value changes; older entries are then never read. */
+const FORMAT_VERSION = 1;
+const LEASE_MS = 10_000;
+const POLL_INTERVAL_MS = 25;
+
+export interface Cached<Value> {
+  value: Value;
+  fetchedAt: Date;
+}
+
+/** Upstream results in PostgreSQL. An expired value is never returned. */
+export interface UpstreamCache {
+  /** Concurrent calls for one `key`, on any instance, run `load` once and share its outcome. */
+  getOrLoad<Value>(key: string, ttlMs: number, load: () => Promise<Value>): Promise<Cached<Value>>;
+  /** Returns the values that are already cached, by key. */
+  findMany<Value>(keys: string[]): Promise<Map<string, Value>>;
+  deleteExpired(): Promise<void>;
+}
+
+/** Builds a key of bounded length that does not reveal what a user searched for. */
+export function createCacheKey(namespace: string, parameters: unknown): string {
+  return `${namespace}:${createHash('sha256').update(JSON.stringify(parameters)).digest('hex')}`;
+}
+
+function toStoredKey(key: string): string {
+  return `v${FORMAT_VERSION}:${key}`;
+}
+
+function isDeferred(error: unknown): boolean {
+  return error instanceof UpstreamError && error.failure.kind === 'deferred';
+}
+
+export function createUpstreamCache({
+  db,
+  clock,
+}: Pick<BaseContext, 'db' | 'clock'>): UpstreamCache {
+  const pendingLoads = new Map<string, Promise<Cached<unknown>>>();
+  const hasNoLease = sql<boolean>`coalesce(upstream_cache.lease_expires_at <= now(), true)`;
+
+  /** A lease instead of a lock, so that no connection is held during the upstream request. */
+  async function acquireLease(key: string): Promise<boolean> {
+    const now = clock.now();
+    const lease = {
+      failure: null,
+      lease_expires_at: sql<Date>`now() + ${LEASE_MS} * interval '1 millisecond'`,
+    };
+    const row = await db
+      .insertInto('upstream_cache')
+      .values({ key, fetched_at: now, expires_at: new Date(0), ...lease })
+      .onConflict((conflict) =>
+        conflict
+          .column('key')
+          .doUpdateSet(lease)
+          .where('upstream_cache.expires_at', '<=', now)
+          .where(hasNoLease),
+      )
+      .returning('key')
+      .executeTakeFirst();
+    return row !== undefined;
+  }
+
+  async function loadAndStore(
+    key: string,
+    ttlMs: number,
+    load: () => Promise<unknown>,
+  ): Promise<Cached<unknown>> {
+    const releaseLease = db
+      .updateTable('upstream_cache')
+      .set({ lease_expires_at: null })
+      .where('key', '=', key);
+    try {
+      const fetchedAt = clock.now();
+      const value = await load();
+      const expiresAt = new Date(fetchedAt.getTime() + ttlMs);
+      await releaseLease
+        .set({ value: JSON.stringify(value), fetched_at: fetchedAt, expires_at: expiresAt })
+        .execute();
+      return { value, fetchedAt };
+    } catch (error) {
+      const isShared = error instanceof UpstreamError && !isDeferred(error);
+      await releaseLease
+        .set({ failure: isShared ? JSON.stringify(error.failure) : null })
+        .execute();
+      throw error;
+    }
+  }
+
+  async function readOrLoad(
+    key: string,
+    ttlMs: number,
+    load: () => Promise<unknown>,
+  ): Promise<Cached<unknown>> {
+    for (let hasWaited = false; ; hasWaited = true) {
+      const row = await db
+        .selectFrom('upstream_cache')
+        .select(['value', 'failure', 'fetched_at', 'expires_at', hasNoLease.as('has_no_lease')])
+        .where('key', '=', key)
+        .executeTakeFirst();
+      if (row && row.expires_at > clock.now())
+        return { value: row.value, fetchedAt: row.fetched_at };
+      if (hasWaited && row?.failure) throw new UpstreamError(row.failure);
+      if ((row?.has_no_lease ?? true) && (await acquireLease(key))) {
+        return loadAndStore(key, ttlMs, load);
+      }
+      await sleep(POLL_INTERVAL_MS);
+    }
+  }
+
+  async function getOrLoad<Value>(
+    key: string,
+    ttlMs: number,
+    load: () => Promise<Value>,
+  ): Promise<Cached<Value>> {
+    const pendingLoad = pendingLoads.get(key) as Promise<Cached<Value>> | undefined;
+    if (pendingLoad) {
+      // This caller may have a higher priority than the one that was deferred.
+      return pendingLoad.catch((error: unknown) => {
+        if (isDeferred(error)) return getOrLoad(key, ttlMs, load);
+        throw error;
+      });
+    }
+    const newLoad = readOrLoad(toStoredKey(key), ttlMs, load).finally(() => {
+      pendingLoads.delete(key);
+    });
+    pendingLoads.set(key, newLoad);
+    return newLoad as Promise<Cached<Value>>;
+  }
+
+  return {
+    getOrLoad,
+
+    async findMany<Value>(keys: string[]) {
+      const rows = await db
+        .selectFrom('upstream_cache')
+        .select(['key', 'value'])
+        .where(sql<boolean>`key = any(${keys.map(toStoredKey)})`)
+        .where('expires_at', '>', clock.now())
+        .execute();
+      const prefixLength = toStoredKey('').length;
+      return new Map(rows.map((row) => [row.key.slice(prefixLength), row.value as Value]));
+    },
+
+    async deleteExpired() {
+      await db
+        .deleteFrom('upstream_cache')
+        .where('expires_at', '<=', clock.now())
+        .where(hasNoLease)
+        .execute();
+    },
+  };
+}
