@@ -28,18 +28,15 @@ export function createCacheKey(namespace: string, parameters: unknown): string {
   return `${namespace}:${createHash('sha256').update(JSON.stringify(parameters)).digest('hex')}`;
 }
 
-function toStoredKey(key: string): string {
-  return `v${FORMAT_VERSION}:${key}`;
-}
-
 function isDeferred(error: unknown): boolean {
   return error instanceof UpstreamError && error.failure.kind === 'deferred';
 }
 
-export function createUpstreamCache({
-  db,
-  clock,
-}: Pick<BaseContext, 'db' | 'clock'>): UpstreamCache {
+export function createUpstreamCache({ config, db, clock }: BaseContext): UpstreamCache {
+  // Answers from one base URL, such as a stand-in's, must not be served for another.
+  const baseUrls = [config.discogsBaseUrl, config.wikipediaBaseUrl];
+  const keyPrefix = `${createCacheKey(`v${FORMAT_VERSION}`, baseUrls).slice(0, 16)}:`;
+  const toStoredKey = (key: string): string => keyPrefix + key;
   const pendingLoads = new Map<string, Promise<Cached<unknown>>>();
   const hasNoLease = sql<boolean>`coalesce(upstream_cache.lease_expires_at <= now(), true)`;
 
@@ -142,8 +139,7 @@ export function createUpstreamCache({
         .where(sql<boolean>`key = any(${keys.map(toStoredKey)})`)
         .where('expires_at', '>', clock.now())
         .execute();
-      const prefixLength = toStoredKey('').length;
-      return new Map(rows.map((row) => [row.key.slice(prefixLength), row.value as Value]));
+      return new Map(rows.map((row) => [row.key.slice(keyPrefix.length), row.value as Value]));
     },
 
     async deleteExpired() {
