@@ -10,8 +10,11 @@ export const UNEDITED_TIME = 0;
 export interface PlayReplica {
   /** Deletions come first and alone, because the server accepts them when its storage is full. */
   listPending(limit: number): Promise<PlayVersion[]>;
-  /** Removes uploaded versions from the queue. A play that changed since then stays in it. */
-  acknowledge(versions: PlayVersion[]): Promise<void>;
+  /**
+   * Removes uploaded versions from the queue and, in the same write, stores those that won against
+   * them. A play that changed after the upload began stays in the queue.
+   */
+  acknowledge(uploaded: PlayVersion[], superseded: PlayVersion[]): Promise<void>;
   applyRemote(versions: PlayVersion[]): Promise<void>;
   /** Queues every play, for a sync group that may not have them. */
   queueAll(): Promise<void>;
@@ -28,6 +31,10 @@ function mergeRemotePlay(row: PlayRow | undefined, remote: PlayVersion): PlayRow
   if (row.details === null) return markRowPending(row);
   const hasLocalEdit = row.pendingChange !== null && row.updatedAt !== UNEDITED_TIME;
   return hasLocalEdit ? null : remoteRow;
+}
+
+function isSameVersion(row: PlayRow, { details, updatedAt }: PlayVersion): boolean {
+  return row.updatedAt === updatedAt && (row.details === null) === (details === null);
 }
 
 export function createPlayReplica(
@@ -66,12 +73,15 @@ export function createPlayReplica(
 
   return {
     listPending,
-    async acknowledge(versions) {
-      await updateVersions(versions, (row, { details, updatedAt }) =>
-        row?.updatedAt === updatedAt && (row.details === null) === (details === null)
-          ? { ...row, pendingChange: null }
-          : null,
-      );
+    async acknowledge(uploaded, superseded) {
+      const winnersById = new Map(superseded.map((version) => [version.id, version]));
+      await updateVersions(uploaded, (row, version) => {
+        if (row === undefined) return null;
+        const acknowledgedRow = isSameVersion(row, version) ? { ...row, pendingChange: null } : row;
+        const winner = winnersById.get(version.id);
+        return (winner && mergeRemotePlay(acknowledgedRow, winner)) ?? acknowledgedRow;
+      });
+      if (superseded.length > 0) onRemoteChange();
     },
     async applyRemote(versions) {
       if ((await updateVersions(versions, mergeRemotePlay)) > 0) onRemoteChange();

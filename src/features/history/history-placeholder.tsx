@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState, LoadingState } from '@/components/ui/empty-state';
+import { ScreenScrollView } from '@/components/ui/screen';
+import { useDockInset } from '@/hooks/use-dock-inset';
+
+interface HistoryPlaceholderProps {
+  status: 'pending' | 'error' | 'success';
+  search: string;
+  onRetry(): void;
+}
+
+function renderState({ status, search, onRetry }: HistoryPlaceholderProps): ReactElement {
+  if (status === 'pending') return <LoadingState label="Loading your history…" />;
+  if (status === 'error') {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title="Couldn’t open your history"
+        message="Nothing has been deleted. Check that this device has free storage, then try again."
+      >
+        <Button label="Try again" onPress={onRetry} />
+      </EmptyState>
+    );
+  }
+  if (search !== '') {
+    return (
+      <EmptyState
+        icon="search"
+        title="No matching plays"
+        message={`No track, artist or album in your history matches “${search}”.`}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="time-outline"
+      title="Nothing played yet"
+      message="Put a record on. Every song that Gatefold recognises is kept here, day by day."
+    />
+  );
+}
+
+/** What History shows when it has no rows. */
+export function HistoryPlaceholder(props: HistoryPlaceholderProps): ReactElement {
+  return <ScreenScrollView bottomInset={useDockInset()}>{renderState(props)}</ScreenScrollView>;
+}
