@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { useSetting } from '@/features/settings/use-setting';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import type { Loop, LoopSource, PlayableLoop } from './loop';
@@ -18,4 +19,9 @@ export function usePlayableLoops(): PlayableLoop[] {
     const source = sources[id];
     return source?.status === 'ready' ? [{ id, uri: source.uri, durationMs }] : [];
   });
+}
+
+export function useIsShowingLoops(): boolean {
+  const hasPlayableLoop = usePlayableLoops().length > 0;
+  return useSetting('useLoops') && hasPlayableLoop;
 }
