@@ -1,0 +1,31 @@
+import pg from 'pg';
+
+/**
+ * Runs `action` while no other import runs on this schema. The lock belongs to a connection, so
+ * PostgreSQL releases it when the process is killed.
+ */
+export async function withImportLock<Result>(
+  databaseUrl: string,
+  onWait: () => void,
+  action: () => Promise<Result>,
+): Promise<Result> {
+  const lockId = "hashtext('catalog_import:' || current_schema())";
+  const client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+  await client.connect();
+  const connectionLoss = new Promise<never>((_resolve, reject) => client.on('error', reject));
+
+  async function runLocked(): Promise<Result> {
+    const { rows } = await client.query(`select pg_try_advisory_lock(${lockId}) as is_locked`);
+    if (!rows[0].is_locked) {
+      onWait();
+      await client.query(`select pg_advisory_lock(${lockId})`);
+    }
+    return action();
+  }
+
+  try {
+    return await Promise.race([runLocked(), connectionLoss]);
+  } finally {
+    await client.end();
+  }
+}
