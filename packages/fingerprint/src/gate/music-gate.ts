@@ -1,61 +1,93 @@
-import { FRAME_DURATION_MS, type AnalysisFrame } from '../analysis/frame-analyzer.ts';
+import { type AnalysisFrame, FRAME_DURATION_MS } from '../analysis/frame-analyzer.ts';
+import { createLevelMeter } from './level-meter.ts';
+import { createFeatureExtractor, type MusicFeatures } from './music-features.ts';
 
 export const GATE_LEVEL_DB = -45;
 
 export interface GateReading {
-  /** Smoothed level in dBFS. */
+  /** The level of the last 400 ms in dBFS. */
   levelDb: number;
-  /** The level is above `GATE_LEVEL_DB`, with hysteresis. */
+  /** The level rose above `GATE_LEVEL_DB` and has not fallen 6 dB below it since. */
   isAudible: boolean;
-  /** Strict: the last 3 s were audible music. Starts a recognition. */
+  /** Strict: the last 3 s were audible and sounded like music. Starts a recognition. */
   isOpen: boolean;
-  /** Lenient: the music that opened the gate still plays. Keeps a session alive. */
+  /**
+   * Lenient: also true in drum-only, droning and quiet passages, and false for silence and speech.
+   * Keeps a session alive.
+   */
   isMusicSustained: boolean;
 }
 
 export interface MusicGate {
+  /** Takes every frame, in order. */
   push(frame: AnalysisFrame): GateReading;
 }
 
-const OPEN_FRAME_COUNT = Math.ceil(3000 / FRAME_DURATION_MS);
+const LEVEL_HYSTERESIS_DB = 6;
+/** Between this level and the gate, only sound that scores as music sustains a session. */
+const QUIET_MUSIC_LEVEL_DB = -60;
+const OPEN_DELAY_MS = 3000;
+
+// docs/music-gate.md gives the margins of these weights and thresholds.
+const OPEN_SCORE = 0.105;
+const SUSTAIN_SCORE = 0.075;
+const SUSTAIN_BEAT = 0.33;
+/** A fan is as continuous as a drone, so continuity alone sustains a session only for this long. */
+const MAX_CONTINUATION_MS = 60_000;
+const CONTINUITY_TO_RESUME = 0.34;
+const CONTINUITY_TO_CONTINUE = 0.17;
+const MAX_PENALIZED_SPARSITY = 1.1;
+
+/** Sparsity is subtracted because a few strong partials fall on a semitone grid by chance. */
+function computeMusicScore(features: MusicFeatures): number {
+  return (
+    features.tuning +
+    0.3 * features.beat +
+    0.2 * features.persistence -
+    0.6 * features.pauseShare -
+    0.45 * Math.min(features.sparsity, MAX_PENALIZED_SPARSITY)
+  );
+}
+
+/** Low for speech and for separate knocks. It does not tell music from a steady noise. */
+function computeContinuity(features: MusicFeatures): number {
+  return features.persistence + 0.5 * features.beat - 0.2 * features.pauseShare;
+}
 
 export function createMusicGate(): MusicGate {
-  const spectra: Float32Array[] = [];
-  let power = 0;
+  const levelMeter = createLevelMeter();
+  const featureExtractor = createFeatureExtractor();
   let isAudible = false;
-  let audibleFrameCount = 0;
-  let persistence = 0;
+  let isMusicSustained = false;
+  let elapsedMs = 0;
+  let audibleMs = 0;
+  let msSinceMusic = Infinity;
 
   return {
     push(frame: AnalysisFrame): GateReading {
-      power += 0.2 * (10 ** (frame.levelDb / 10) - power);
-      const levelDb = 10 * Math.log10(power);
-      isAudible = levelDb > GATE_LEVEL_DB - (isAudible ? 6 : 0);
-      audibleFrameCount = isAudible ? audibleFrameCount + 1 : 0;
+      const levelDb = levelMeter.push(frame.levelDb);
+      const features = featureExtractor.push(frame);
+      const score = computeMusicScore(features);
 
-      const spectrum = new Float32Array(320);
-      let norm = 1e-9;
-      for (let index = 0; index < spectrum.length; index++) {
-        let sum = 1e-9;
-        for (let offset = 4; offset <= 20; offset++) sum += frame.magnitudes[index + offset];
-        spectrum[index] = (17 * frame.magnitudes[index + 12]) / sum - 1;
-        norm += spectrum[index] ** 2;
-      }
-      spectra.push(spectrum.map((value) => value / Math.sqrt(norm)));
-      if (spectra.length > 10) {
-        const correlation = spectra[0].reduce(
-          (sum, value, bin) => sum + value * spectra[10][bin],
-          0,
-        );
-        persistence += 0.025 * (correlation - persistence);
-        spectra.shift();
-      }
-      return {
-        levelDb,
-        isAudible,
-        isOpen: audibleFrameCount >= OPEN_FRAME_COUNT && persistence > 0.2,
-        isMusicSustained: isAudible && persistence > 0.1,
-      };
+      isAudible = levelDb > (isAudible ? GATE_LEVEL_DB - LEVEL_HYSTERESIS_DB : GATE_LEVEL_DB);
+      audibleMs = isAudible ? audibleMs + FRAME_DURATION_MS : 0;
+      elapsedMs += FRAME_DURATION_MS;
+
+      const isMusic =
+        elapsedMs >= OPEN_DELAY_MS &&
+        (isAudible
+          ? score >= SUSTAIN_SCORE || features.beat >= SUSTAIN_BEAT
+          : score >= OPEN_SCORE && levelDb > QUIET_MUSIC_LEVEL_DB);
+      msSinceMusic = isMusic ? 0 : msSinceMusic + FRAME_DURATION_MS;
+      const minContinuity = isMusicSustained ? CONTINUITY_TO_CONTINUE : CONTINUITY_TO_RESUME;
+      const isContinuation =
+        isAudible &&
+        msSinceMusic < MAX_CONTINUATION_MS &&
+        computeContinuity(features) >= minContinuity;
+      isMusicSustained = isMusic || isContinuation;
+
+      const isOpen = audibleMs >= OPEN_DELAY_MS && score >= OPEN_SCORE;
+      return { levelDb, isAudible, isOpen, isMusicSustained };
     },
   };
 }
