@@ -51,12 +51,13 @@ await runMain(async () => {
   await indexFixtureAlbums(context);
 
   const server = await listen(createApp(context, [createFixtureRouter()]), context);
-  console.log(`Gatefold server ready at http://localhost:${server.port}`);
   if (!config.discogsToken || !config.operatorContact) {
     console.log(
       'Set DISCOGS_TOKEN and OPERATOR_CONTACT to look up real albums beside the fixtures.',
     );
   }
+  // scripts/dev.mts waits for this line.
+  console.log(`Gatefold server ready at http://localhost:${server.port}`);
 
   await waitForShutdownSignal();
   await server.close();
