@@ -4,7 +4,7 @@ import { use, useEffect, type ReactElement } from 'react';
 import { AppProviders } from '@/runtime/app-providers';
 import type { Runtime } from '@/runtime/create-runtime';
 
-import { TvDisplayView } from './tv-display-view';
+import { TvDisplayView } from './display/tv-display-view';
 
 /** The React root on the TV. It shares the device's runtime, but not its contexts or router. */
 export function TvRoot({ runtimePromise }: { runtimePromise: Promise<Runtime> }): ReactElement {

@@ -1,0 +1,54 @@
+import type { NowPlaying } from '@/features/listening/now-playing';
+import { getStatusText } from '@/features/now-playing/status-text';
+import type { ListeningMode } from '@/features/settings/settings-schema';
+import type { Track } from '@/lib/api/api-types';
+import { joinDetails } from '@/lib/format';
+
+/** What the right-hand column shows. */
+export interface TvContent {
+  /** Beside the status: where the song is on the record. */
+  location: string;
+  title: string;
+  subtitle: string;
+  details: string;
+  tracks: Track[];
+  /** Null when no row of `tracks` is playing. */
+  currentPosition: number | null;
+}
+
+function getSongLocation({ status, side, track, album }: NowPlaying, mode: ListeningMode): string {
+  if (status === 'notFound') return 'Following the clock';
+  if (mode === 'radio') return 'On the radio';
+  if (album === null || side === null || track === null) return '';
+  if (mode === 'vinyl') return `Side ${side.label}`;
+  return `Track ${track.position} of ${album.sides.flatMap(({ tracks }) => tracks).length}`;
+}
+
+function getSongTracks({ album, side }: NowPlaying, mode: ListeningMode): Track[] {
+  if (mode === 'radio' || album === null) return [];
+  return mode === 'vinyl' ? (side?.tracks ?? []) : album.sides.flatMap(({ tracks }) => tracks);
+}
+
+/** The song while one plays. Otherwise the session's state, with the next side when there is one. */
+export function selectTvContent(nowPlaying: NowPlaying, mode: ListeningMode): TvContent {
+  const { status, song, album, track, nextSide, isAwaitingFlip } = nowPlaying;
+  if (song !== null && status !== 'sideEnded' && !isAwaitingFlip) {
+    return {
+      location: getSongLocation(nowPlaying, mode),
+      title: song.title,
+      subtitle: song.artist,
+      details: joinDetails([album?.title ?? song.albumTitle, album?.year]),
+      tracks: getSongTracks(nowPlaying, mode),
+      currentPosition: track?.position ?? null,
+    };
+  }
+  const { title, message } = getStatusText(nowPlaying, mode);
+  return {
+    location: '',
+    title,
+    subtitle: message,
+    details: album === null ? '' : joinDetails([album.title, album.artist]),
+    tracks: mode === 'vinyl' ? (nextSide?.tracks ?? []) : [],
+    currentPosition: null,
+  };
+}

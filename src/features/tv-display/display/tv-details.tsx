@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useNowPlaying } from '@/features/listening/use-now-playing';
+import { useSetting } from '@/features/settings/use-setting';
+
+import { FadeInView } from './fade-in-view';
+import { selectTvContent } from './tv-content';
+import { TvCredits } from './tv-credits';
+import { useTvMetrics } from './tv-metrics';
+import { TvStatusPill } from './tv-status-pill';
+import { TvText } from './tv-text';
+import { getTitleVariant } from './tv-theme';
+import { TvTrackList } from './tv-track-list';
+
+/** The column beside the cover: status, title, artist, album, tracks and credits. */
+export function TvDetails(): ReactElement {
+  const { unit } = useTvMetrics();
+  const nowPlaying = useNowPlaying((state) => state);
+  const mode = useSetting('mode');
+  const { location, title, subtitle, details, tracks, currentPosition } = selectTvContent(
+    nowPlaying,
+    mode,
+  );
+  const { song } = nowPlaying;
+
+  return (
+    <View style={[styles.column, { gap: 2.2 * unit }]}>
+      <View style={[styles.statusRow, { gap: 2 * unit }]}>
+        <TvStatusPill />
+        <TvText variant="overline" tone="secondaryText" style={styles.location}>
+          {location}
+        </TvText>
+      </View>
+      <FadeInView key={title} style={{ gap: 0.5 * unit }}>
+        <TvText role="heading" variant={getTitleVariant(title)} numberOfLines={2}>
+          {title}
+        </TvText>
+        <TvText variant="headline" tone="accent" numberOfLines={currentPosition === null ? 3 : 1}>
+          {subtitle}
+        </TvText>
+        {details !== '' && <TvText tone="secondaryText">{details}</TvText>}
+      </FadeInView>
+      {tracks.length > 0 && (
+        <TvTrackList
+          tracks={tracks}
+          currentPosition={currentPosition}
+          hasPositionLabels={mode === 'vinyl'}
+        />
+      )}
+      {song !== null && currentPosition !== null && (
+        <TvCredits key={currentPosition} album={song} trackPosition={currentPosition} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, justifyContent: 'center' },
+  statusRow: { flexDirection: 'row', alignItems: 'center' },
+  location: { flex: 1 },
+});
