@@ -20,7 +20,10 @@ const createPhoneProject = (displayName, platform, testMatch) => ({
   displayName,
   preset: `jest-expo/${platform}`,
   testMatch,
-  setupFiles: ['<rootDir>/test/set-up-native-modules.ts'],
+  setupFiles: [
+    '<rootDir>/test/set-up-native-modules.ts',
+    '<rootDir>/test/visualizer/jest-setup.ts',
+  ],
 });
 
 module.exports = {
@@ -33,7 +36,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'packages',
       testMatch: ['<rootDir>/packages/**/*.test.ts'],
-      transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transform: { '\\.ts$': 'babel-jest' },
     },
   ],
 };

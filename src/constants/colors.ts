@@ -62,6 +62,7 @@ export const FIXED_COLORS = {
   toast: '#2C2C2E',
   toastAction: '#FFB08A',
   vinyl: '#0D0D11',
+  tonearm: '#A6A6AE',
   brandGradient: ['#FF9A4D', '#E0431A'],
   missingArtGradient: ['#8E8E96', '#48484F'],
 } as const;

@@ -23,3 +23,8 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Bars with a fixed height cap their text here; everything else scales freely. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+
+export function getTextStyle(variant: TextVariant, scale: number): TextStyle {
+  const style = TEXT_VARIANTS[variant];
+  return { ...style, fontSize: style.fontSize * scale, lineHeight: style.lineHeight * scale };
+}

@@ -83,6 +83,24 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
   );
 }
 
+interface RadioRowProps extends RowContentProps {
+  isSelected: boolean;
+  onSelect(): void;
+}
+
+export function RadioRow({ isSelected, onSelect, ...content }: RadioRowProps): ReactElement {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={styles.row}>
+      <RowContent {...content} />
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={ICON_SIZE.lg}
+        tone={isSelected ? 'accent' : 'secondaryText'}
+      />
+    </Touchable>
+  );
+}
+
 export function DestructiveRow({
   title,
   onPress,

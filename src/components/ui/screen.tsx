@@ -1,5 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -91,7 +91,7 @@ export function ScreenScrollView({
   bottomInset,
   contentContainerStyle,
   ...scrollViewProps
-}: ScrollViewProps & { bottomInset?: number }): ReactElement {
+}: ScrollViewProps & { bottomInset?: number; ref?: Ref<ScrollView> }): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
   return (
     <ScrollView

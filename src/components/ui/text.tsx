@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
+import { getTextStyle, type TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
+import { useScale } from '@/hooks/use-scale';
 
 export type Tone = 'text' | 'secondaryText' | 'accent' | 'onAccent' | 'danger';
 
@@ -20,9 +21,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const color = useColors()[tone];
+  const variantStyle = getTextStyle(variant, useScale());
   return (
     <NativeText
-      style={[TEXT_VARIANTS[variant], { color }, isCentered && { textAlign: 'center' }, style]}
+      style={[variantStyle, { color }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
     />
   );

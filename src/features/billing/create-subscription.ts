@@ -1,6 +1,6 @@
-import { AppState } from 'react-native';
 import type { StoreApi } from 'zustand';
 
+import type { AppPresence } from '@/features/listening/devices/app-presence';
 import { openPersistedStore, type DeviceStorage } from '@/lib/persisted-store';
 
 import {
@@ -24,6 +24,7 @@ export interface Subscription {
 export async function createSubscription(
   billing: Billing,
   storage: DeviceStorage,
+  appPresence: AppPresence,
 ): Promise<Subscription> {
   const store = await openPersistedStore(storage, {
     key: 'entitlement',
@@ -44,8 +45,8 @@ export async function createSubscription(
   }
 
   void refreshEntitlement();
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') void refreshEntitlement();
+  const stop = appPresence.subscribe(() => {
+    if (appPresence.isInForeground()) void refreshEntitlement();
   });
 
   return {
@@ -61,6 +62,6 @@ export async function createSubscription(
       store.setState(entitlement);
       return entitlement;
     },
-    stop: () => appStateSubscription.remove(),
+    stop,
   };
 }

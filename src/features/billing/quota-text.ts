@@ -1,6 +1,12 @@
 import { format } from 'date-fns';
 
+import type { PlanId } from './billing';
 import { FREE_RECORDS_PER_MONTH, type QuotaStatus } from './quota-rules';
+
+export const PLAN_TEXTS: Record<PlanId, { name: string; period: string }> = {
+  monthly: { name: 'Monthly', period: 'month' },
+  yearly: { name: 'Yearly', period: 'year' },
+};
 
 export function formatDayAndMonth(timeMs: number): string {
   return format(timeMs, 'd MMMM');

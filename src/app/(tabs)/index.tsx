@@ -1,0 +1,1 @@
+export { NowPlayingScreen as default } from '@/features/now-playing/now-playing-screen';

@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/features/navigation/root-layout';
+export { RecoveryScreen as ErrorBoundary } from '@/features/navigation/recovery-screen';

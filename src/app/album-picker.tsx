@@ -1,0 +1,1 @@
+export { AlbumPickerScreen as default } from '@/features/albums/album-picker-screen';

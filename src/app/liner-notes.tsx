@@ -1,0 +1,1 @@
+export { LinerNotesScreen as default } from '@/features/liner-notes/liner-notes-screen';

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+/** Opens `url` in the browser. */
+export function ExternalLink({ label, url }: { label: string; url: string }): ReactElement {
+  return (
+    <Touchable role="link" onPress={() => void Linking.openURL(url)} style={styles.link}>
+      <Text variant="caption" tone="accent" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    alignSelf: 'flex-start',
+    flexShrink: 1,
+  },
+  label: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,40 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Artwork } from '@/components/ui/artwork';
+import { Text } from '@/components/ui/text';
+import { SHADOWS } from '@/constants/colors';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { useScale } from '@/hooks/use-scale';
+
+const COVER_SIZE = 112;
+
+interface AlbumHeaderProps {
+  artUrl: string | null;
+  title: string;
+  artist: string;
+  details: string;
+}
+
+export function AlbumHeader({ artUrl, title, artist, details }: AlbumHeaderProps): ReactElement {
+  const scale = useScale();
+  return (
+    <XStack alignItems="center" gap={SPACE.md * scale}>
+      <View style={{ borderRadius: RADIUS.sm, boxShadow: SHADOWS.floating }}>
+        <Artwork artUrl={artUrl} size={COVER_SIZE * scale} />
+      </View>
+      <YStack flex={1} gap={SPACE.xxs * scale}>
+        <Text variant="section" role="heading">
+          {title}
+        </Text>
+        <Text variant="row" tone="accent">
+          {artist}
+        </Text>
+        <Text variant="caption" tone="secondaryText">
+          {details}
+        </Text>
+      </YStack>
+    </XStack>
+  );
+}

@@ -1,0 +1,77 @@
+import { YStack } from '@tamagui/stacks';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Artwork } from '@/components/ui/artwork';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { ICON_SIZE, RADIUS, SPACE } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+import type { AlbumSummary } from '@/lib/api/api-types';
+import { requestData } from '@/lib/api/request-data';
+import { formatCount, joinDetails } from '@/lib/format';
+import { useRuntime } from '@/runtime/runtime-context';
+
+const COVER_SIZE = 64;
+
+/** Discogs lists carry no track count. The request is aborted when its row scrolls away. */
+function useTrackCount({ id, trackCount }: AlbumSummary): number | undefined {
+  const { api } = useRuntime().services;
+  const countQuery = useQuery({
+    queryKey: ['track-count', id],
+    enabled: trackCount === null,
+    queryFn: ({ signal }) =>
+      requestData(api.GET('/albums/{id}/track-count', { params: { path: { id } }, signal })),
+  });
+  return trackCount ?? countQuery.data?.trackCount;
+}
+
+interface AlbumRowProps {
+  album: AlbumSummary;
+  isCurrent: boolean;
+  isLoading: boolean;
+  onPress(): void;
+}
+
+export function AlbumRow({ album, isCurrent, isLoading, onPress }: AlbumRowProps): ReactElement {
+  const colors = useColors();
+  const trackCount = useTrackCount(album);
+  const pressingDetails = joinDetails([album.format, album.label, album.catalogNo, album.country]);
+  return (
+    <Touchable
+      aria-selected={isCurrent}
+      aria-busy={isLoading}
+      onPress={onPress}
+      style={[styles.row, isCurrent && { backgroundColor: colors.accentSoft }]}
+    >
+      <Artwork artUrl={album.thumbnailUrl} size={COVER_SIZE} />
+      <YStack flex={1} gap="$xxs">
+        <Text variant="row" tone={isCurrent ? 'accent' : 'text'} numberOfLines={2}>
+          {album.title}
+        </Text>
+        <Text variant="caption" numberOfLines={2}>
+          {joinDetails([album.artist, album.year, trackCount && formatCount(trackCount, 'track')])}
+        </Text>
+        {pressingDetails !== '' && (
+          <Text variant="caption" tone="secondaryText" numberOfLines={2}>
+            {pressingDetails}
+          </Text>
+        )}
+      </YStack>
+      {isLoading && <ActivityIndicator color={colors.accent} />}
+      {isCurrent && <Icon name="checkmark-circle" size={ICON_SIZE.lg} tone="accent" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.ms,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.md,
+  },
+});

@@ -1,0 +1,55 @@
+import { YStack } from '@tamagui/stacks';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { RadioRow } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Text } from '@/components/ui/text';
+import { useRuntime } from '@/runtime/runtime-context';
+
+import type { Plan } from './billing';
+import { PLAN_TEXTS } from './quota-text';
+
+export function PlanChooser({ plans }: { plans: Plan[] }): ReactElement {
+  const { subscription } = useRuntime();
+  const [selectedPlan, setSelectedPlan] = useState(plans[0]);
+  const purchase = useMutation({ mutationFn: () => subscription.purchase(selectedPlan.id) });
+  const describePrice = ({ id, price }: Plan): string => `${price} a ${PLAN_TEXTS[id].period}`;
+
+  return (
+    <YStack gap="$ms">
+      <RowGroup>
+        {plans.map((plan) => (
+          <RadioRow
+            key={plan.id}
+            title={PLAN_TEXTS[plan.id].name}
+            subtitle={describePrice(plan)}
+            isSelected={plan.id === selectedPlan.id}
+            onSelect={() => setSelectedPlan(plan)}
+          />
+        ))}
+      </RowGroup>
+      {purchase.isError && (
+        <Notice
+          icon="alert-circle-outline"
+          title="The purchase didn’t go through"
+          message="Check your connection and payment method, then try again."
+          isError
+        />
+      )}
+      {purchase.data?.outcome === 'cancelled' && (
+        <Notice
+          icon="information-circle-outline"
+          title="Purchase cancelled"
+          message="You haven’t been charged."
+        />
+      )}
+      <Button label="Subscribe" isLoading={purchase.isPending} onPress={() => purchase.mutate()} />
+      <Text variant="caption" tone="secondaryText" isCentered>
+        {`${describePrice(selectedPlan)}, renewing until you cancel.`}
+      </Text>
+    </YStack>
+  );
+}

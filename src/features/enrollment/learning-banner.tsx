@@ -1,0 +1,3 @@
+export function LearningBanner(): null {
+  return null;
+}

@@ -1,0 +1,97 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ExternalLink } from '@/components/ui/external-link';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/layout';
+import { AlbumHeader } from '@/features/albums/album-header';
+import { useScale } from '@/hooks/use-scale';
+import type { LinerNotes } from '@/lib/api/api-types';
+import { formatCount, joinDetails } from '@/lib/format';
+
+import { CreditCards } from './credit-cards';
+import { NotesCard } from './notes-card';
+import type { NotesAnchor, NotesSection } from './notes-sections';
+import { PressingCards } from './pressing-cards';
+import { Story } from './story';
+import { TrackCard } from './track-card';
+
+interface LinerNotesContentProps {
+  notes: LinerNotes;
+  /** Shown below the album's header. */
+  notices?: ReactNode;
+  highlightedPosition?: number;
+  /** Receives the view of each anchor, or null when it unmounts. */
+  onAnchorRef?(anchor: NotesAnchor, view: View | null): void;
+}
+
+/** The notes as one column, for the device and, within a `ScaleContext`, for the TV. */
+export function LinerNotesContent({
+  notes,
+  notices,
+  highlightedPosition,
+  onAnchorRef,
+}: LinerNotesContentProps): ReactElement {
+  const scale = useScale();
+  const gap = SPACE.ms * scale;
+
+  const renderAnchor = (anchor: NotesAnchor, content: ReactNode): ReactElement => (
+    <View
+      key={anchor}
+      ref={(view) => onAnchorRef?.(anchor, view)}
+      collapsable={false}
+      style={{ gap }}
+    >
+      {content}
+    </View>
+  );
+  const renderSection = (section: NotesSection, content: ReactNode): ReactElement =>
+    renderAnchor(
+      section,
+      <>
+        <Text variant="section" role="heading">
+          {section}
+        </Text>
+        {content}
+      </>,
+    );
+
+  return (
+    <View style={{ gap: SPACE.lg * scale }}>
+      <AlbumHeader
+        {...notes}
+        details={joinDetails([notes.year, formatCount(notes.tracks.length, 'track')])}
+      />
+      {notices}
+      {notes.credits.length > 0 &&
+        renderSection('Credits', <CreditCards credits={notes.credits} />)}
+      {notes.albumStory !== null &&
+        renderSection(
+          'Story',
+          <NotesCard>
+            <Story text={notes.albumStory} source={notes.albumStorySource} />
+          </NotesCard>,
+        )}
+      {renderSection(
+        'Songs',
+        notes.tracks.map((track) =>
+          renderAnchor(
+            track.position,
+            <TrackCard
+              notes={notes}
+              track={track}
+              isHighlighted={track.position === highlightedPosition}
+            />,
+          ),
+        ),
+      )}
+      {notes.pressing !== null &&
+        renderSection('Pressing', <PressingCards pressing={notes.pressing} />)}
+      {notes.attributions
+        .filter(({ source }) => source === 'discogs')
+        .map(({ text, url }) => (
+          <ExternalLink key={url} label={text} url={url} />
+        ))}
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+
+export function NotFoundScreen(): ReactElement {
+  const router = useRouter();
+  return (
+    <EmptyState
+      icon="help"
+      title="Nothing here"
+      message="This link doesn’t lead anywhere in Gatefold."
+    >
+      <Button label="Go to Now Playing" onPress={() => router.replace('/')} />
+    </EmptyState>
+  );
+}

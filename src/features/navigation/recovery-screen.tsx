@@ -1,0 +1,30 @@
+import { TamaguiProvider } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { BASE_COLORS } from '@/constants/colors';
+import { tamaguiConfig } from '@/constants/tamagui-config';
+import { ColorsContext } from '@/hooks/use-colors';
+
+/** Shown after a render error or a failed start, so it relies on no provider above it. */
+export function RecoveryScreen({ retry }: { retry(): unknown }): ReactElement {
+  const colors = BASE_COLORS[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return (
+    <TamaguiProvider config={tamaguiConfig} defaultTheme="base">
+      <ColorsContext value={colors}>
+        <YStack flex={1} backgroundColor={colors.background}>
+          <EmptyState
+            icon="alert"
+            title="Something went wrong"
+            message="Your history and settings are safe."
+          >
+            <Button label="Try again" onPress={retry} />
+          </EmptyState>
+        </YStack>
+      </ColorsContext>
+    </TamaguiProvider>
+  );
+}

@@ -1,0 +1,121 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { GlassPanel } from '@/components/ui/glass-panel';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { ICON_SIZE, SPACE, TAB_BAR_HEIGHT } from '@/constants/layout';
+import { SPRINGS } from '@/constants/motion';
+import { useColors } from '@/hooks/use-colors';
+
+export const TABS: { routeName: string; label: string; icon: IconName; selectedIcon: IconName }[] =
+  [
+    { routeName: 'index', label: 'Now Playing', icon: 'disc-outline', selectedIcon: 'disc' },
+    {
+      routeName: 'visualizer',
+      label: 'Visualizer',
+      icon: 'sparkles-outline',
+      selectedIcon: 'sparkles',
+    },
+    { routeName: 'history', label: 'History', icon: 'time-outline', selectedIcon: 'time' },
+    {
+      routeName: 'settings',
+      label: 'Settings',
+      icon: 'settings-outline',
+      selectedIcon: 'settings',
+    },
+  ];
+
+const DRAG_THRESHOLD = 10;
+const LAST_TAB_INDEX = TABS.length - 1;
+
+interface TabBarProps {
+  width: number;
+  selectedIndex: number;
+  onSelect(index: number): void;
+}
+
+export function TabBar({ width, selectedIndex, onSelect }: TabBarProps): ReactElement {
+  const colors = useColors();
+  const tabWidth = (width - 2 * SPACE.xs) / TABS.length;
+  /** A fractional tab index. */
+  const indicatorIndex = useSharedValue(selectedIndex);
+
+  useEffect(() => {
+    indicatorIndex.set(withSpring(selectedIndex, SPRINGS.tabBar));
+  }, [indicatorIndex, selectedIndex]);
+
+  const drag = Gesture.Pan()
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onUpdate(({ x }) => indicatorIndex.set(clamp(x / tabWidth - 0.5, 0, LAST_TAB_INDEX)))
+    .onEnd(() => {
+      const index = Math.round(indicatorIndex.get());
+      indicatorIndex.set(withSpring(index, SPRINGS.tabBar));
+      scheduleOnRN(onSelect, index);
+    });
+  const indicatorStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: indicatorIndex.get() * tabWidth }],
+  }));
+
+  return (
+    <GestureDetector gesture={drag}>
+      <GlassPanel role="tablist" collapsable={false} radius={TAB_BAR_HEIGHT / 2} style={styles.bar}>
+        <Animated.View
+          style={[
+            styles.indicator,
+            { width: tabWidth, backgroundColor: colors.accentSoft },
+            indicatorStyle,
+          ]}
+        />
+        {TABS.map(({ routeName, label, icon, selectedIcon }, index) => {
+          const isSelected = index === selectedIndex;
+          const tone = isSelected ? 'accent' : 'secondaryText';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
+              onPress={() => onSelect(index)}
+              style={styles.tab}
+            >
+              <Icon name={isSelected ? selectedIcon : icon} size={ICON_SIZE.lg} tone={tone} />
+              <Text variant="label" tone={tone} numberOfLines={1} allowFontScaling={false}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </GlassPanel>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: TAB_BAR_HEIGHT, flexDirection: 'row', padding: SPACE.xs },
+  indicator: {
+    position: 'absolute',
+    top: SPACE.xs,
+    bottom: SPACE.xs,
+    left: SPACE.xs,
+    borderRadius: TAB_BAR_HEIGHT / 2,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xxs,
+    borderRadius: TAB_BAR_HEIGHT / 2,
+  },
+});
