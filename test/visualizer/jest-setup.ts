@@ -1,7 +1,17 @@
-// Screen tests draw nothing: the Skia views are empty and no GPU surface can be created.
-// Pixels are tested against CanvasKit in src/features/visualizer/rendering.
+// Screen tests draw nothing. Pixels are tested against CanvasKit in src/features/visualizer/rendering.
 jest.mock('@shopify/react-native-skia', () => ({
+  ...jest.requireActual('@shopify/react-native-skia/src/skia/types'),
   Canvas: () => null,
   Image: () => null,
-  Skia: { Surface: { MakeOffscreen: () => null } },
+}));
+
+jest.mock('@/features/visualizer/rendering/skia-graphics', () => ({
+  createSkiaGraphics: () => ({
+    drawPass: () => {},
+    uploadTexture: () => {},
+    deleteTexture: () => {},
+    presentFrame: () => null,
+    encodeFrame: () => '',
+    dispose: () => {},
+  }),
 }));

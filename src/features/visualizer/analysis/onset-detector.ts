@@ -1,7 +1,7 @@
 import { SPECTRUM_LENGTH } from './audio-snapshot';
 
 /** Frames from an attack to the end of the frame whose flux peaks. The window is four frames long. */
-export const FLUX_DELAY_FRAMES = 1.7;
+export const FLUX_DELAY_FRAMES = 2;
 
 const STATISTICS_RATE = 0.02;
 const THRESHOLD_DEVIATIONS = 1.5;

@@ -1,0 +1,1 @@
+export { VisualizerScreen as default } from '@/features/visualizer/visualizer-screen';

@@ -1,0 +1,1 @@
+export { FullScreenVisualizerScreen as default } from '@/features/visualizer/full-screen-visualizer-screen';
