@@ -52,6 +52,8 @@ export function createCapture(
   async function openStream(): Promise<void> {
     const permission = await microphone.getPermission();
     if (permission !== 'granted' || !isEnabled) return update({ access: permission });
+    // While retries fail, 'unavailable' stays instead of flickering.
+    if (store.getState().access !== 'unavailable') update({ access: 'granted' });
     const openedStream = await microphone.open(handleBuffer);
     if (!isEnabled) return openedStream.close();
     stream = openedStream;

@@ -1,4 +1,5 @@
 import { getTrackEndMs, hasPlaybackRunOut, stopPlayback } from './playback';
+import { skipPause } from './plays';
 import { clearWait, rescheduleAfterGap } from './schedule';
 import type { GateState } from './session-event';
 import {
@@ -8,7 +9,13 @@ import {
   type MusicActivity,
   type Session,
 } from './session';
-import { GATE_WINDOW_MS, IDLE_TIMEOUT_MS, NEEDLE_MOVE_SILENCE_MS, TRACK_GAP_MS } from './timing';
+import {
+  GATE_RELEASE_MS,
+  GATE_WINDOW_MS,
+  IDLE_TIMEOUT_MS,
+  NEEDLE_MOVE_SILENCE_MS,
+  TRACK_GAP_MS,
+} from './timing';
 
 function updateMusic(session: Session, changes: Partial<MusicActivity>): Session {
   return { ...session, music: { ...session.music, ...changes } };
@@ -22,7 +29,11 @@ function resumeMusic(session: Session, stoppedAtMs: number, nowMs: number): Sess
     return updateMusic(session, { stoppedAtMs: null });
   }
   const resumed = updateMusic(session, { stoppedAtMs: null, startedAtMs: resumedAtMs });
-  return rescheduleAfterGap(resumed, stoppedAtMs, resumedAtMs);
+  return rescheduleAfterGap(
+    skipPause(resumed, resumedAtMs - stoppedAtMs),
+    stoppedAtMs,
+    resumedAtMs,
+  );
 }
 
 export function applyGate(session: Session, gate: GateState, nowMs: number): Session {
@@ -39,8 +50,8 @@ export function applyGate(session: Session, gate: GateState, nowMs: number): Ses
   if (gate.isOpen && next.isIdle) next = { ...next, isIdle: false };
   const hasMusic = gate.isOpen || (gate.isMusicSustained && gate.isAudible && !next.isIdle);
   if (hasMusic && music.stoppedAtMs !== null) return resumeMusic(next, music.stoppedAtMs, nowMs);
-  if (!hasMusic && isMusicPlaying(next)) return updateMusic(next, { stoppedAtMs: nowMs });
-  return next;
+  if (hasMusic || !isMusicPlaying(next)) return next;
+  return updateMusic(next, { stoppedAtMs: nowMs - GATE_RELEASE_MS });
 }
 
 export function openCapture(session: Session, nowMs: number): Session {
@@ -72,7 +83,8 @@ export function enterIdleAfterSilence(session: Session, nowMs: number): Session 
   if (session.isIdle) return session;
   const silenceStartMs = getSilenceStartMs(session, nowMs);
   if (silenceStartMs === null || nowMs - silenceStartMs < IDLE_TIMEOUT_MS) return session;
-  return { ...clearWait(stopPlayback(session)), isIdle: true };
+  const isAwaitingFlip = session.pendingSide !== null;
+  return { ...clearWait(stopPlayback(session)), isIdle: true, isAwaitingFlip };
 }
 
 /** Leaves Idle on the user's word, and gives the music the full timeout to be heard. */

@@ -12,6 +12,12 @@ function isSamePlay(play: SessionPlay, playback: Playback, offsetMs: number): bo
   return isFurtherOn && startShiftMs < play.durationMs - BOUNDARY_TOLERANCE_MS;
 }
 
+/** Takes a pause out of the latest play, so that the rest of its track is not a second play. */
+export function skipPause(session: Session, pauseMs: number): Session {
+  const { play } = session;
+  return { ...session, play: play && { ...play, startedAtMs: play.startedAtMs + pauseMs } };
+}
+
 /** Adds the current track to history. */
 export function startPlay(session: Session, offsetMs: number): Session {
   if (session.playback === null) return session;

@@ -10,6 +10,7 @@ import {
   BOUNDARY_QUERY_DELAY_MS,
   BOUNDARY_TOLERANCE_MS,
   GAP_QUERY_INTERVAL_MS,
+  GATE_WINDOW_MS,
   MAX_ATTEMPT_COUNT,
   NEEDLE_MOVE_SILENCE_MS,
   NOT_FOUND_RETRY_MS,
@@ -117,7 +118,8 @@ export function rescheduleAfterGap(
   }
   if (!isNewTrackAfterGap(session, gapStartMs, gapMs)) return session;
 
-  const allowedAtMs = Math.max(gapEndMs, (lastGapQueryAtMs ?? -Infinity) + GAP_QUERY_INTERVAL_MS);
+  const gateOpenMs = gapEndMs + GATE_WINDOW_MS;
+  const allowedAtMs = Math.max(gateOpenMs, (lastGapQueryAtMs ?? -Infinity) + GAP_QUERY_INTERVAL_MS);
   if (allowedAtMs >= dueAtMs) return session;
   return updateSchedule(session, { dueAtMs: allowedAtMs, lastGapQueryAtMs: allowedAtMs });
 }
