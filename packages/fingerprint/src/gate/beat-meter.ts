@@ -16,7 +16,7 @@ const MAX_ONSET = 1.5;
 const MEAN_ONSET_RATE = FRAME_DURATION_MS / 400;
 const CORRELATION_RATE = FRAME_DURATION_MS / 4000;
 /** Added to the onset energy, so that a nearly constant sound reads as 0. */
-const ENERGY_FLOOR = 0.01;
+const ENERGY_FLOOR = 0.03;
 const MIN_BAND_ENERGY = 1e-12;
 
 function computeLogEnergies(magnitudes: Float32Array): number[] {

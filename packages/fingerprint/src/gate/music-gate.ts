@@ -23,20 +23,27 @@ export interface MusicGate {
   push(frame: AnalysisFrame): GateReading;
 }
 
+interface Thresholds {
+  score: number;
+  beat: number;
+  continuity: number;
+}
+
 const LEVEL_HYSTERESIS_DB = 6;
 /** Between this level and the gate, only sound that scores as music sustains a session. */
 const QUIET_MUSIC_LEVEL_DB = -60;
 const OPEN_DELAY_MS = 3000;
 
 // docs/music-gate.md gives the margins of these weights and thresholds.
-const OPEN_SCORE = 0.105;
-const SUSTAIN_SCORE = 0.075;
-const SUSTAIN_BEAT = 0.33;
-/** A fan is as continuous as a drone, so continuity alone sustains a session only for this long. */
-const MAX_CONTINUATION_MS = 60_000;
-const CONTINUITY_TO_RESUME = 0.34;
-const CONTINUITY_TO_CONTINUE = 0.17;
+const OPEN_SCORE = 0.1;
 const MAX_PENALIZED_SPARSITY = 1.1;
+/** Music is harder to resume than to continue, so that a chance value in speech resumes nothing. */
+const THRESHOLDS_TO_RESUME: Thresholds = { score: OPEN_SCORE, beat: 0.42, continuity: 0.36 };
+const THRESHOLDS_TO_CONTINUE: Thresholds = { score: 0.06, beat: 0.3, continuity: 0.17 };
+/** A fan is as continuous as a drone, so continuity alone sustains a session only for this long. */
+const MAX_CONTINUATION_MS = 45_000;
+/** Sound that returns within this time of a rest counts as music while the features recover. */
+const REST_GRACE_MS = 4000;
 
 /** Sparsity is subtracted because a few strong partials fall on a semitone grid by chance. */
 function computeMusicScore(features: MusicFeatures): number {
@@ -62,6 +69,7 @@ export function createMusicGate(): MusicGate {
   let elapsedMs = 0;
   let audibleMs = 0;
   let msSinceMusic = Infinity;
+  let graceEndMs = 0;
 
   return {
     push(frame: AnalysisFrame): GateReading {
@@ -69,22 +77,25 @@ export function createMusicGate(): MusicGate {
       const features = featureExtractor.push(frame);
       const score = computeMusicScore(features);
 
+      const wasAudible = isAudible;
       isAudible = levelDb > (isAudible ? GATE_LEVEL_DB - LEVEL_HYSTERESIS_DB : GATE_LEVEL_DB);
       audibleMs = isAudible ? audibleMs + FRAME_DURATION_MS : 0;
       elapsedMs += FRAME_DURATION_MS;
+      const hasRestStarted = wasAudible && !isAudible && isMusicSustained;
+      if (hasRestStarted && elapsedMs >= graceEndMs) graceEndMs = elapsedMs + REST_GRACE_MS;
 
+      const thresholds = isMusicSustained ? THRESHOLDS_TO_CONTINUE : THRESHOLDS_TO_RESUME;
       const isMusic =
         elapsedMs >= OPEN_DELAY_MS &&
         (isAudible
-          ? score >= SUSTAIN_SCORE || features.beat >= SUSTAIN_BEAT
+          ? score >= thresholds.score || features.beat >= thresholds.beat
           : score >= OPEN_SCORE && levelDb > QUIET_MUSIC_LEVEL_DB);
       msSinceMusic = isMusic ? 0 : msSinceMusic + FRAME_DURATION_MS;
-      const minContinuity = isMusicSustained ? CONTINUITY_TO_CONTINUE : CONTINUITY_TO_RESUME;
       const isContinuation =
         isAudible &&
         msSinceMusic < MAX_CONTINUATION_MS &&
-        computeContinuity(features) >= minContinuity;
-      isMusicSustained = isMusic || isContinuation;
+        computeContinuity(features) >= thresholds.continuity;
+      isMusicSustained = isMusic || isContinuation || (isAudible && elapsedMs < graceEndMs);
 
       const isOpen = audibleMs >= OPEN_DELAY_MS && score >= OPEN_SCORE;
       return { levelDb, isAudible, isOpen, isMusicSustained };
