@@ -7,11 +7,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useColors } from '@/hooks/use-colors';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import { useTvMetrics } from './tv-metrics';
 import { TV_COLORS } from './tv-theme';
+import { useTvAccent } from './use-tv-accent';
 
 /** The TV's column is longer than the remote's, so each scroll event is eased. */
 const FOLLOW_TIMING = { duration: 160, easing: Easing.out(Easing.quad) };
@@ -21,7 +21,7 @@ const THUMB_HEIGHT_UNITS = 12;
 export function RemoteScrollView({ children }: { children: ReactNode }): ReactElement {
   const { remoteStore } = useRuntime().linerNotes;
   const { height, unit, marginY } = useTvMetrics();
-  const { accent } = useColors();
+  const accent = useTvAccent();
   const [contentHeight, setContentHeight] = useState(0);
   const fraction = useSharedValue(remoteStore.getState().scrollFraction);
 

@@ -9,7 +9,8 @@ export interface TvContent {
   /** Beside the status: where the song is on the record. */
   location: string;
   title: string;
-  subtitle: string;
+  /** Empty when `title` is not a song's. */
+  artist: string;
   details: string;
   tracks: Track[];
   /** Null when no row of `tracks` is playing. */
@@ -36,7 +37,7 @@ export function selectTvContent(nowPlaying: NowPlaying, mode: ListeningMode): Tv
     return {
       location: getSongLocation(nowPlaying, mode),
       title: song.title,
-      subtitle: song.artist,
+      artist: song.artist,
       details: joinDetails([album?.title ?? song.albumTitle, album?.year]),
       tracks: getSongTracks(nowPlaying, mode),
       currentPosition: track?.position ?? null,
@@ -44,10 +45,10 @@ export function selectTvContent(nowPlaying: NowPlaying, mode: ListeningMode): Tv
   }
   const { title, message } = getStatusText(nowPlaying, mode);
   return {
-    location: '',
+    location: album?.title ?? '',
     title,
-    subtitle: message,
-    details: album === null ? '' : joinDetails([album.title, album.artist]),
+    artist: '',
+    details: message,
     tracks: mode === 'vinyl' ? (nextSide?.tracks ?? []) : [],
     currentPosition: null,
   };

@@ -10,24 +10,35 @@ import { useSetting } from '@/features/settings/use-setting';
 
 import { useTvMetrics } from './tv-metrics';
 
-export const DISC_OVERHANG_RATIO = 0.24;
+/** Just enough to show the turning label. */
+const DISC_OVERHANG_RATIO = 0.39;
+
+interface TvCoverProps {
+  maxWidth: number;
+  maxHeight: number;
+}
 
 /** The record in its sleeve, the plain cover outside vinyl mode, or a turntable before a match. */
-export function TvCover({ size }: { size: number }): ReactElement {
+export function TvCover({ maxWidth, maxHeight }: TvCoverProps): ReactElement {
   const { unit } = useTvMetrics();
   const nowPlaying = useNowPlaying((state) => state);
   const mode = useSetting('mode');
   const { status, song, album, side } = nowPlaying;
   const artUrl = album?.artUrl ?? null;
+  const size = Math.min(maxWidth, maxHeight);
 
   if (song === null && album === null) {
-    return <Turntable size={size} isActive={status === 'listening' || status === 'identifying'} />;
+    return (
+      <View style={{ paddingHorizontal: (maxWidth - size) / 2 }}>
+        <Turntable size={size} isActive={status === 'listening' || status === 'identifying'} />
+      </View>
+    );
   }
   if (mode === 'vinyl') {
     return (
       <VinylRecord
         artUrl={artUrl}
-        size={size}
+        size={Math.min(maxWidth / (1 + DISC_OVERHANG_RATIO), maxHeight)}
         overhangRatio={DISC_OVERHANG_RATIO}
         isPlaying={isProgressRunning(nowPlaying)}
         sideLabel={side?.label ?? null}

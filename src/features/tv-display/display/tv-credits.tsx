@@ -29,7 +29,12 @@ export function TvCredits({ album, trackPosition }: TvCreditsProps): ReactElemen
   }, []);
 
   if (result.status !== 'loaded') return null;
-  const trackCredits = getTrackCredits(result.notes.credits, trackPosition);
+  // The short forms, because each person gets one line.
+  const trackCredits = getTrackCredits(result.notes.credits, trackPosition).map((credit) => ({
+    ...credit,
+    creditedAs: null,
+    role: credit.instrument ?? credit.role,
+  }));
   const credits = createCreditLines(trackCredits, { hasTrackLabels: false });
   if (credits.length === 0) return null;
   const startIndex = (turnCount % Math.ceil(credits.length / PAGE_SIZE)) * PAGE_SIZE;

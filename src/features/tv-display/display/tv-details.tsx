@@ -18,7 +18,7 @@ export function TvDetails(): ReactElement {
   const { unit } = useTvMetrics();
   const nowPlaying = useNowPlaying((state) => state);
   const mode = useSetting('mode');
-  const { location, title, subtitle, details, tracks, currentPosition } = selectTvContent(
+  const { location, title, artist, details, tracks, currentPosition } = selectTvContent(
     nowPlaying,
     mode,
   );
@@ -36,10 +36,16 @@ export function TvDetails(): ReactElement {
         <TvText role="heading" variant={getTitleVariant(title)} numberOfLines={2}>
           {title}
         </TvText>
-        <TvText variant="headline" tone="accent" numberOfLines={currentPosition === null ? 3 : 1}>
-          {subtitle}
-        </TvText>
-        {details !== '' && <TvText tone="secondaryText">{details}</TvText>}
+        {artist !== '' && (
+          <TvText variant="headline" tone="accent">
+            {artist}
+          </TvText>
+        )}
+        {details !== '' && (
+          <TvText tone="secondaryText" numberOfLines={tracks.length > 0 && artist !== '' ? 1 : 3}>
+            {details}
+          </TvText>
+        )}
       </FadeInView>
       {tracks.length > 0 && (
         <TvTrackList

@@ -5,34 +5,40 @@ import { StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { useNowPlaying } from '@/features/listening/use-now-playing';
+import { Backdrop } from '@/features/visualizer/backdrop';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import { BurnInShift } from './burn-in-shift';
-import { TvBackdrop, TvScrim } from './tv-backdrop';
+import { CoverMosaic } from './cover-mosaic';
+import { TvIdle } from './tv-idle';
 import { TvLinerNotes } from './tv-liner-notes';
 import { getTvMetrics, TvMetricsContext, type TvMetrics } from './tv-metrics';
 import { TvNowPlaying } from './tv-now-playing';
+import { TvScrim } from './tv-scrim';
 import { TV_COLORS } from './tv-theme';
+import { useMosaicArtUrls } from './use-mosaic-art-urls';
 import { useTvBackground } from './use-tv-background';
 
 const NOTES_BLUR_INTENSITY = 100;
 
 function TvLayers(): ReactElement {
   const openAlbum = useStore(useRuntime().linerNotes.remoteStore, (remote) => remote.openAlbum);
-  const isIdle = useNowPlaying(
-    ({ status, song }) => song === null && (status === 'idle' || status === 'micOff'),
-  );
+  const mosaicArtUrls = useMosaicArtUrls();
   return (
     <>
-      <TvBackdrop isIdle={isIdle} />
-      <TvScrim />
-      {openAlbum !== null && (
-        <BlurView tint="dark" intensity={NOTES_BLUR_INTENSITY} style={StyleSheet.absoluteFill} />
+      {mosaicArtUrls === null ? <Backdrop /> : <CoverMosaic artUrls={mosaicArtUrls} />}
+      {openAlbum === null ? (
+        <>
+          {mosaicArtUrls === null && <TvScrim />}
+          <BurnInShift>{mosaicArtUrls === null ? <TvNowPlaying /> : <TvIdle />}</BurnInShift>
+        </>
+      ) : (
+        <BlurView tint="dark" intensity={NOTES_BLUR_INTENSITY} style={StyleSheet.absoluteFill}>
+          <BurnInShift>
+            <TvLinerNotes album={openAlbum} />
+          </BurnInShift>
+        </BlurView>
       )}
-      <BurnInShift>
-        {openAlbum === null ? <TvNowPlaying /> : <TvLinerNotes album={openAlbum} />}
-      </BurnInShift>
     </>
   );
 }

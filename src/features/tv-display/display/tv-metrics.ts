@@ -15,7 +15,7 @@ export interface TvMetrics {
 /** The 5% safe margin, plus room for the burn-in shift. */
 const MARGIN_RATIO = 0.056;
 /** The smallest width, in units, that each layout needs. */
-const MIN_WIDTH_UNITS = { landscape: 160, portrait: 68 };
+const MIN_WIDTH_UNITS = { landscape: 1600 / 9, portrait: 68 };
 const MIN_PORTRAIT_HEIGHT_UNITS = 125;
 
 const NO_INSETS: EdgeInsets = { top: 0, right: 0, bottom: 0, left: 0 };

@@ -5,46 +5,49 @@ import { useNowPlaying } from '@/features/listening/use-now-playing';
 import { useSetting } from '@/features/settings/use-setting';
 import { joinDetails } from '@/lib/format';
 
-import { DISC_OVERHANG_RATIO, TvCover } from './tv-cover';
+import { TvCover } from './tv-cover';
 import { TvDetails } from './tv-details';
 import { useTvMetrics } from './tv-metrics';
 import { TvProgressBar } from './tv-progress-bar';
 
-const LAYOUT_UNITS = {
-  landscape: { cover: 66, body: 74, columnGap: 6 },
-  portrait: { cover: 46, columnGap: 4 },
+const LANDSCAPE_BODY_UNITS = 77;
+/** The box that the cover fits into. A record is wider than its sleeve. */
+const COVER_BOX_UNITS = {
+  landscape: { maxWidth: 89, maxHeight: 70 },
+  portrait: { maxWidth: 60, maxHeight: 48 },
 };
 
 export function TvNowPlaying(): ReactElement {
   const { unit, isPortrait, marginX, marginY } = useTvMetrics();
   const { album, side, progress } = useNowPlaying((state) => state);
-  const mode = useSetting('mode');
-  const { cover, columnGap } = LAYOUT_UNITS[isPortrait ? 'portrait' : 'landscape'];
+  const isVinyl = useSetting('mode') === 'vinyl';
+  const { maxWidth, maxHeight } = COVER_BOX_UNITS[isPortrait ? 'portrait' : 'landscape'];
   const bodyStyle = isPortrait
-    ? styles.portraitBody
-    : [styles.landscapeBody, { height: LAYOUT_UNITS.landscape.body * unit }];
+    ? [styles.portraitBody, { gap: 4 * unit, paddingTop: 8 * unit }]
+    : [
+        styles.landscapeBody,
+        { gap: (isVinyl ? 6 : 9) * unit, height: LANDSCAPE_BODY_UNITS * unit },
+      ];
   const pressing =
-    mode === 'vinyl' && !isPortrait && [album?.label, album?.catalogNo].filter(Boolean).join(' ');
+    isVinyl && !isPortrait && [album?.label, album?.catalogNo].filter(Boolean).join(' ');
 
   return (
     <View
       style={[
         styles.screen,
-        { paddingHorizontal: marginX, paddingVertical: marginY, gap: 5 * unit },
+        { paddingHorizontal: marginX, paddingVertical: marginY, gap: 4 * unit },
       ]}
     >
-      <View style={[bodyStyle, { gap: columnGap * unit }]}>
-        <View
-          style={[styles.cover, !isPortrait && { width: cover * (1 + DISC_OVERHANG_RATIO) * unit }]}
-        >
-          <TvCover size={cover * unit} />
+      <View style={bodyStyle}>
+        <View style={styles.cover}>
+          <TvCover maxWidth={maxWidth * unit} maxHeight={maxHeight * unit} />
         </View>
         <TvDetails />
       </View>
       {progress !== null && (
         <TvProgressBar
           progress={progress}
-          side={mode === 'vinyl' ? side : null}
+          side={isVinyl ? side : null}
           caption={joinDetails([pressing, album?.attribution?.text])}
         />
       )}

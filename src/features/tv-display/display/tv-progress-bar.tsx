@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getElapsedMs, type Progress } from '@/features/listening/now-playing';
-import { useColors } from '@/hooks/use-colors';
 import { useNow } from '@/hooks/use-now';
 import type { Side } from '@/lib/api/api-types';
 import { formatApproximateDuration, formatDuration } from '@/lib/format';
@@ -10,6 +9,7 @@ import { formatApproximateDuration, formatDuration } from '@/lib/format';
 import { useTvMetrics } from './tv-metrics';
 import { TvText } from './tv-text';
 import { TV_COLORS } from './tv-theme';
+import { useTvAccent } from './use-tv-accent';
 
 const REFRESH_INTERVAL_MS = 250;
 
@@ -22,7 +22,7 @@ interface TvProgressBarProps {
 
 export function TvProgressBar({ progress, side, caption }: TvProgressBarProps): ReactElement {
   const { unit } = useTvMetrics();
-  const { accent } = useColors();
+  const accent = useTvAccent();
   const elapsedMs = getElapsedMs(progress, useNow(REFRESH_INTERVAL_MS));
   const segments = side?.tracks ?? [{ offsetInSideMs: 0, durationMs: progress.durationMs }];
   const remainingText = formatApproximateDuration(

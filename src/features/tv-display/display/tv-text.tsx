@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { useColors } from '@/hooks/use-colors';
-
 import { useTvMetrics } from './tv-metrics';
 import { TV_COLORS, TV_TEXT_VARIANTS, type TvTextVariant } from './tv-theme';
+import { useTvAccent } from './use-tv-accent';
 
 interface TvTextProps extends TextProps {
   variant?: TvTextVariant;
@@ -21,7 +20,7 @@ export function TvText({
   ...textProps
 }: TvTextProps): ReactElement {
   const { unit } = useTvMetrics();
-  const { accent } = useColors();
+  const accent = useTvAccent();
   const { size, lineHeight, fontWeight, tracking } = TV_TEXT_VARIANTS[variant];
   return (
     <Text

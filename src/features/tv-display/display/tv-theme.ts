@@ -26,7 +26,7 @@ export const TV_COLORS = {
 
 export const TV_FADE_MS = 600;
 
-const MAX_TITLE_LENGTHS = { hero: 17, title: 40 };
+const MAX_TITLE_LENGTHS = { hero: 15, title: 36 };
 
 /** Long titles step down in size, so that two lines hold them. */
 export function getTitleVariant(title: string): TvTextVariant {

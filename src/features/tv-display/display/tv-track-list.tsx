@@ -11,6 +11,8 @@ import { TV_COLORS } from './tv-theme';
 
 const ROW_HEIGHT_UNITS = 5.2;
 const ROW_PADDING_UNITS = 1.8;
+/** The measured height is rounded to pixels. */
+const ROUNDING_TOLERANCE = 1;
 
 interface TvTrackListProps {
   tracks: Track[];
@@ -19,7 +21,7 @@ interface TvTrackListProps {
   hasPositionLabels: boolean;
 }
 
-/** Fills the free height. A long list shows the rows around the current track. */
+/** Shrinks to the free height. A long list shows the rows around the current track. */
 export function TvTrackList({
   tracks,
   currentPosition,
@@ -28,7 +30,7 @@ export function TvTrackList({
   const { unit } = useTvMetrics();
   const [height, setHeight] = useState(0);
   const currentIndex = tracks.findIndex(({ position }) => position === currentPosition);
-  const maxRowCount = Math.floor(height / (ROW_HEIGHT_UNITS * unit));
+  const maxRowCount = Math.floor((height + ROUNDING_TOLERANCE) / (ROW_HEIGHT_UNITS * unit));
   const rowStyle = {
     height: ROW_HEIGHT_UNITS * unit,
     gap: ROW_PADDING_UNITS * unit,
@@ -40,7 +42,7 @@ export function TvTrackList({
   return (
     <View
       testID="tv-track-list"
-      style={styles.list}
+      style={[styles.list, { height: tracks.length * ROW_HEIGHT_UNITS * unit }]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <View style={StyleSheet.absoluteFill}>
@@ -71,7 +73,7 @@ export function TvTrackList({
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  list: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   currentRow: { backgroundColor: TV_COLORS.fill },
   title: { flex: 1 },
