@@ -33,7 +33,11 @@ function completePalette(colors: number[][]): string[] {
 }
 
 async function extractPalette(jpeg: Buffer): Promise<string[]> {
-  const colors = await getPalette(jpeg, { colorCount: PALETTE_SIZE, ignoreWhite: false });
+  const colors = await getPalette(jpeg, {
+    colorCount: PALETTE_SIZE,
+    colorSpace: 'rgb',
+    ignoreWhite: false,
+  });
   const byPopulation = (colors ?? []).sort((a, b) => b.population - a.population);
   return completePalette(byPopulation.map((color) => color.array()));
 }

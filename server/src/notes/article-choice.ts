@@ -26,7 +26,11 @@ const KIND_PATTERNS: [SubjectKind | 'other', RegExp][] = [
 ];
 const COPULA_PATTERN = /\b(?:is|was|are|were) (?:an?|the|\w+s) /;
 /** The subject's own noun comes before these words; other works are named after them. */
-const DEFINITION_END_PATTERN = /\b(?:by|from|who|whose|that|which|known|formed|with|on)\b/;
+const DEFINITION_END_PATTERN =
+  /\b(?:by|from|of|for|in|to|on|with|about|who|whose|that|which|known|formed)\b/;
+/** Clauses of a first sentence that name people other than the work's artist. */
+const OTHER_CREDIT_PATTERN =
+  /\b(?:(?<!and )(?:produced|engineered|mixed) by|tribute\b[^,;]*? to) [^,;]*/g;
 
 export function mentionsName(text: string, names: string[]): boolean {
   const words = ` ${normalizeText(text)} `;
@@ -63,20 +67,23 @@ function getKind(page: WikipediaPage): SubjectKind | 'other' | null {
 
 /** True when the description or first sentence names one of `artists` as the work's own. */
 export function isByArtist(page: WikipediaPage, artists: string[]): boolean {
-  const predicate = getPredicate(page);
-  if (artists.some(isVariousArtists)) {
-    return /\b(?:various artists|soundtrack)\b/i.test(`${page.shortDescription} ${predicate}`);
-  }
   // A tribute album's first sentence names the honoured artist too; its description does not.
   const describedArtist = / by (.+)$/.exec(page.shortDescription)?.[1];
   if (describedArtist && mentionsName(describedArtist, artists)) return true;
   if (describedArtist && getKind(page) === 'album') return false;
-  return mentionsName(predicate, artists);
+  return mentionsName(getPredicate(page).replace(OTHER_CREDIT_PATTERN, ''), artists);
 }
 
 export function hasTitle(page: WikipediaPage, title: string): boolean {
   const pageTitles = [page.title, page.title.replace(/ \([^()]*\)$/, '')];
   return pageTitles.some((pageTitle) => getTitleKey(pageTitle) === getTitleKey(title));
+}
+
+/** A redirect can lead to another name of the work, or to a related work such as its A-side. */
+function isKnownAs(page: WikipediaPage, title: string): boolean {
+  const isRomanized = /(?!\p{Script=Latin})\p{L}/u.test(title);
+  const namesInLead = page.lead.split(COPULA_PATTERN)[0] ?? '';
+  return hasTitle(page, title) || isRomanized || mentionsName(namesInLead, [title]);
 }
 
 function getQualifiedTitles(title: string, artists: string[], kind: string): string[] {
@@ -115,6 +122,15 @@ function getYear(page: WikipediaPage): number | null {
   return year && Number(year[0]);
 }
 
+function hasAlbumArtist(page: WikipediaPage, album: AlbumSubject): boolean {
+  if (!album.artists.some(isVariousArtists)) return isByArtist(page, album.artists);
+  // "Various" identifies little, so the year must be known on both sides.
+  const description = `${page.shortDescription} ${getPredicate(page)}`;
+  return (
+    Boolean(album.year && getYear(page)) && /\b(?:various artists|soundtrack)\b/i.test(description)
+  );
+}
+
 /** Returns the one page about this album, or null when there is none or several could be. */
 export function chooseAlbumPage(pages: WikipediaPage[], album: AlbumSubject): WikipediaPage | null {
   const candidates = pages.filter((page) => {
@@ -122,7 +138,11 @@ export function chooseAlbumPage(pages: WikipediaPage[], album: AlbumSubject): Wi
     // A release in another country can fall into the next year.
     const hasYear = !year || !album.year || Math.abs(year - album.year) <= 1;
     return (
-      !page.fragment && getKind(page) === 'album' && isByArtist(page, album.artists) && hasYear
+      !page.fragment &&
+      getKind(page) === 'album' &&
+      isKnownAs(page, album.title) &&
+      hasAlbumArtist(page, album) &&
+      hasYear
     );
   });
   const distinct = [...new Map(candidates.map((page) => [page.title, page])).values()];
@@ -133,11 +153,8 @@ export function chooseAlbumPage(pages: WikipediaPage[], album: AlbumSubject): Wi
 
 /** Returns the pages that describe a song, this artist's first. The others may be its original. */
 export function listSongPages(pages: WikipediaPage[], song: SongSubject): WikipediaPage[] {
-  // A redirect to another title is the song only when that page is by the same artist.
   const songPages = pages.filter(
-    (page) =>
-      getKind(page) === 'song' &&
-      (hasTitle(page, song.title) || page.fragment !== null || isByArtist(page, song.artists)),
+    (page) => getKind(page) === 'song' && (page.fragment !== null || isKnownAs(page, song.title)),
   );
   return [...new Map(songPages.map((page) => [page.title, page])).values()].sort(
     (a, b) => Number(isByArtist(b, song.artists)) - Number(isByArtist(a, song.artists)),

@@ -1,4 +1,4 @@
-import { cleanName } from '../albums/names.ts';
+import { cleanName, isVariousArtists } from '../albums/names.ts';
 import type { ResolvedAlbum } from '../albums/resolve-album.ts';
 import { stripEditionQualifiers } from '../albums/title-matching.ts';
 import type { Context } from '../context.ts';
@@ -49,7 +49,9 @@ function listSongSubjects(album: ResolvedAlbum, credits: Credit[]): SongSubject[
     ({ group, role }) => group === 'writer' && !/^(?:arrang|orchestrat)/i.test(role),
   );
   return album.tracks
-    .filter((track) => !PLACEHOLDER_TITLE_PATTERN.test(track.title))
+    .filter(
+      ({ title, artist }) => !PLACEHOLDER_TITLE_PATTERN.test(title) && !isVariousArtists(artist),
+    )
     .slice(0, MAX_SONG_COUNT)
     .map(({ position, title, artist }) => ({
       position,

@@ -86,7 +86,7 @@ function mergeCluster(cluster: Row[]): RowGroup {
     : mergeRows(first, rest, position);
 }
 
-/** Movements numbered "I, II", "a, b" or, on a lettered record, "1, 2" have no place of their own. */
+/** Movements numbered "I, II", "a, b" or, on a lettered record, "1, 2" are parts of their index row. */
 function hasOwnPosition(child: Row, siblings: Row[], isSidedList: boolean): boolean {
   if (!child.position) return false;
   const isMovementList =
@@ -107,7 +107,7 @@ function groupIndexRow(indexRow: Row, children: Row[], isSidedList: boolean): Ro
   const untimedCount = groups.filter((group) => group.durationMs === null).length;
   const remainingMs = (indexRow.durationMs ?? 0) - sumDurations(groups);
   const shareMs =
-    untimedCount > 0 && remainingMs > 0 ? Math.ceil(remainingMs / untimedCount) : null;
+    untimedCount > 0 && remainingMs > 0 ? Math.round(remainingMs / untimedCount) : null;
   return groups.map((group) => ({
     ...group,
     durationMs: group.durationMs ?? (groups.length === 1 ? indexRow.durationMs : null),

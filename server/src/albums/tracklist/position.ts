@@ -57,7 +57,10 @@ export function parsePosition(printedPosition: string): Position | null {
     .replace(/\b(?:side|face|seite|lado|cara|lato)\b/i, '')
     .replace(/^[\s(]+|[\s.]+$/g, '');
 
-  const [medium, prefixPattern] = MEDIUM_PREFIXES.find(([, pattern]) => pattern.test(text)) ?? [];
+  // "Bd" and "Cd" are part d of a side, not a Blu-ray disc or a CD.
+  const isSidePart = /^(?:[A-H][a-z]|B[a-z]\d)$/.test(text);
+  const [medium, prefixPattern] =
+    MEDIUM_PREFIXES.find(([, pattern]) => !isSidePart && pattern.test(text)) ?? [];
   const prefix = prefixPattern?.exec(text)?.[0] ?? '';
   text = text.slice(prefix.length).replace(/^[\s.-]+/, '');
 
