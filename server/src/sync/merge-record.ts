@@ -11,7 +11,20 @@ export interface RecordVersion {
   updatedAt: number;
 }
 
+export type StoredRecord = RecordVersion & { sequence: number };
+
+export interface MergeResult {
+  changed: StoredRecord[];
+  /** Stored records that won against an incoming one with another value. */
+  superseded: StoredRecord[];
+  lastSequence: number;
+}
+
 const TOMBSTONE = 'null';
+
+export function getRecordId({ kind, key }: RecordVersion): string {
+  return `${kind}/${key}`;
+}
 
 /**
  * Converts an edit time from a device's clock to the server's. `sentAt` is the device's time at
@@ -24,19 +37,40 @@ export function convertToServerTime(updatedAt: number, sentAt: number, receivedA
   return Math.max(1, receivedAt - ageMs);
 }
 
-/** Returns the version to keep. A tie keeps `stored`. */
-export function mergeRecord(
-  stored: RecordVersion | undefined,
-  incoming: RecordVersion,
-): RecordVersion {
-  if (stored === undefined) return incoming;
+/** A tie keeps `stored`. */
+function isReplacedBy(stored: RecordVersion, incoming: RecordVersion): boolean {
   if (incoming.kind === 'play') {
-    if (stored.value === TOMBSTONE) return stored;
-    if (incoming.value === TOMBSTONE) return incoming;
+    if (stored.value === TOMBSTONE) return false;
+    if (incoming.value === TOMBSTONE) return true;
   }
   if (incoming.kind === 'setting' && incoming.key === 'firstLaunchAt') {
-    const isEarlier = Date.parse(JSON.parse(incoming.value)) < Date.parse(JSON.parse(stored.value));
-    return isEarlier ? incoming : stored;
+    return Date.parse(JSON.parse(incoming.value)) < Date.parse(JSON.parse(stored.value));
   }
-  return incoming.updatedAt > stored.updatedAt ? incoming : stored;
+  return incoming.updatedAt > stored.updatedAt;
+}
+
+/** Merges `incoming` into `storedById`, numbering new values from `previousSequence + 1`. */
+export function mergeBatch(
+  storedById: ReadonlyMap<string, StoredRecord>,
+  incoming: RecordVersion[],
+  previousSequence: number,
+): MergeResult {
+  const changedById = new Map<string, StoredRecord>();
+  const superseded: StoredRecord[] = [];
+  let lastSequence = previousSequence;
+
+  for (const record of incoming) {
+    const id = getRecordId(record);
+    const stored = changedById.get(id) ?? storedById.get(id);
+    if (stored && !isReplacedBy(stored, record)) {
+      if (stored.value !== record.value) superseded.push(stored);
+    } else if (stored?.value === record.value) {
+      // A retried upload keeps its sequence number, so no device downloads it twice.
+      changedById.set(id, { ...record, sequence: stored.sequence });
+    } else {
+      lastSequence += 1;
+      changedById.set(id, { ...record, sequence: lastSequence });
+    }
+  }
+  return { changed: [...changedById.values()], superseded, lastSequence };
 }

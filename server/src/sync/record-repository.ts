@@ -1,15 +1,12 @@
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../db/database.ts';
-import { mergeRecord, type RecordVersion } from './merge-record.ts';
+import { getRecordId, mergeBatch, type RecordVersion, type StoredRecord } from './merge-record.ts';
 import type { SyncTables } from './tables.ts';
 
 /** What a row and its index entries take besides the key and the value. */
 const ROW_OVERHEAD_BYTES = 160;
 
-export type StoredRecord = RecordVersion & { sequence: number };
-
 export interface WriteResult {
-  /** Stored records that won against an incoming one with another value. */
   superseded: RecordVersion[];
   addedBytes: number;
   groupBytes: number;
@@ -18,10 +15,6 @@ export interface WriteResult {
 function toStoredRecord(row: Selectable<SyncTables['sync_records']>): StoredRecord {
   const { kind, key, value, sequence } = row;
   return { kind, key, value, sequence, updatedAt: row.updated_at.getTime() };
-}
-
-function getRecordId({ kind, key }: RecordVersion): string {
-  return `${kind}/${key}`;
 }
 
 function getByteCount(record: RecordVersion | undefined): number {
@@ -99,29 +92,15 @@ export async function writeRecords(
   groupId: string,
   incoming: RecordVersion[],
 ): Promise<WriteResult> {
-  const records = await findRecords(trx, groupId, incoming);
-  const changedRecords = new Map<string, StoredRecord>();
-  const superseded: RecordVersion[] = [];
-  let lastSequence = await findLastSequence(trx, groupId);
-  let addedBytes = 0;
+  const stored = await findRecords(trx, groupId, incoming);
+  const previousSequence = await findLastSequence(trx, groupId);
+  const { changed, superseded, lastSequence } = mergeBatch(stored, incoming, previousSequence);
+  const addedBytes = changed.reduce(
+    (sum, record) => sum + getByteCount(record) - getByteCount(stored.get(getRecordId(record))),
+    0,
+  );
 
-  for (const record of incoming) {
-    const id = getRecordId(record);
-    const stored = records.get(id);
-    const hasSameValue = stored?.value === record.value;
-    if (stored && mergeRecord(stored, record) === stored) {
-      if (!hasSameValue) superseded.push(stored);
-      continue;
-    }
-    // A retried upload keeps its sequence number, so no device downloads it twice.
-    if (!hasSameValue) lastSequence += 1;
-    const changed = { ...record, sequence: hasSameValue ? stored.sequence : lastSequence };
-    records.set(id, changed);
-    changedRecords.set(id, changed);
-    addedBytes += getByteCount(changed) - getByteCount(stored);
-  }
-
-  await upsertRecords(trx, groupId, [...changedRecords.values()]);
+  await upsertRecords(trx, groupId, changed);
   const group = await trx
     .updateTable('sync_groups')
     .set({ last_sequence: lastSequence, stored_bytes: sql`stored_bytes + ${addedBytes}` })
