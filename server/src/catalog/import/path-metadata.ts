@@ -39,10 +39,8 @@ export function isVariousArtists(artist: string | null): boolean {
 }
 
 function splitArtist(name: string): { artist: string | null; title: string } {
-  const [artist, ...titleParts] = name.split(' - ');
-  return titleParts.length > 0
-    ? { artist, title: titleParts.join(' - ') }
-    : { artist: null, title: name };
+  const [, artist = null, title = name] = /^(.+?) - (.+)$/.exec(name) ?? [];
+  return { artist, title };
 }
 
 function parseAlbumName(name: string): {

@@ -60,7 +60,13 @@ function splitByArtist(tracks: PlannedTrack[]): PlannedTrack[][] {
   return byArtist.filter((group) => group.some(isFirstTrack)).length > 1 ? byArtist : [tracks];
 }
 
-function splitDirectory(tracks: PlannedTrack[]): PlannedTrack[][] {
+/** The album's directory, except for a compilation, whose tracks may be filed under their artists. */
+function getGroupKey({ file: { tags }, pathMetadata }: PlannedTrack): string {
+  const mayBeScattered = tags.isCompilation && tags.albumTitle && !tags.albumArtist;
+  return mayBeScattered ? toKey(tags.albumTitle) : pathMetadata.albumDirectory;
+}
+
+function splitGroup(tracks: PlannedTrack[]): PlannedTrack[][] {
   const untagged = tracks.filter(({ file }) => !file.tags.albumTitle);
   const tagged = tracks.filter(({ file }) => file.tags.albumTitle);
   const albums = groupBy(tagged, ({ file }) => toKey(file.tags.albumTitle)).flatMap(splitByArtist);
@@ -137,9 +143,7 @@ export function planAlbums(
 
   const allTracks = files.map((file) => planTrack(file, rootDirectory));
   const distinctTracks = removeCopies(allTracks, ({ file }) => file.contentHash);
-  const albumParts = groupBy(distinctTracks, ({ pathMetadata }) => pathMetadata.albumDirectory)
-    .flatMap(splitDirectory)
-    .map(describeAlbum);
+  const albumParts = groupBy(distinctTracks, getGroupKey).flatMap(splitGroup).map(describeAlbum);
 
   const albums = groupBy(albumParts, ({ importKey }) => importKey).map((parts) => {
     const tracks = removeCopies(
