@@ -5,3 +5,7 @@ export * from './format/format-error.ts';
 export * from './peaks/peak.ts';
 export * from './query.ts';
 export * from './reference.ts';
+export * from './gate/index.ts';
+export * from './segmentation/index.ts';
+export * from './peaks/candidate-detector.ts';
+export * from './peaks/peak-model.ts';

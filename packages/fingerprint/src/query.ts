@@ -7,6 +7,7 @@ import {
 } from './format/fingerprint-codec.ts';
 import { createPeakDetector } from './peaks/peak-detector.ts';
 import { type Fingerprint, type Peak, selectStrongestPeaks } from './peaks/peak.ts';
+import { QUERY_MODEL } from './peaks/trained-models.ts';
 
 /** 16 s. A query builder that receives more frames keeps the latest. */
 export const MAX_QUERY_FRAME_COUNT = 500;
@@ -38,7 +39,7 @@ export function decodeQuery(text: string): Fingerprint {
 
 /** Creates a builder for the fingerprint of about 10 s of consecutive frames. */
 export function createQueryBuilder(): QueryBuilder {
-  const detector = createPeakDetector();
+  const detector = createPeakDetector(QUERY_MODEL);
   const peaksByFrame: Peak[][] = [];
   let frameCount = 0;
 

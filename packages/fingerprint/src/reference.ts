@@ -10,6 +10,7 @@ import {
 } from './format/fingerprint-codec.ts';
 import { createPeakDetector } from './peaks/peak-detector.ts';
 import { type Fingerprint, type Peak, selectStrongestPeaks } from './peaks/peak.ts';
+import { REFERENCE_MODEL } from './peaks/trained-models.ts';
 
 /** 6 hours. */
 export const MAX_REFERENCE_FRAME_COUNT = 675_000;
@@ -81,7 +82,7 @@ export function sliceReference(
 
 /** Creates a builder for the reference of a track or a side. It holds about 150 bytes per second of audio. */
 export function createReferenceBuilder(): ReferenceBuilder {
-  const detector = createPeakDetector();
+  const detector = createPeakDetector(REFERENCE_MODEL);
   const encodedBlocks: Uint8Array[] = [];
   let blockPeaks: Peak[] = [];
   let blockStartFrame = 0;

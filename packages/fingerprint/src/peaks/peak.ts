@@ -6,12 +6,15 @@ export const MAX_STRENGTH = 255;
 /** `Peak.time` is a multiple of `1 / TIME_STEPS_PER_FRAME`. */
 export const TIME_STEPS_PER_FRAME = 8;
 
+const STRENGTH_AT_EVEN_ODDS = 192;
+const STRENGTH_PER_LOG_ODDS = 16;
+
 export interface Peak {
   /** In frames from the start of the fingerprint. */
   time: number;
   /** In whole cents above `MIN_FREQUENCY_HZ`, so that a speed error shifts all peaks equally. */
   pitch: number;
-  /** Integer from 0 to `MAX_STRENGTH` that ranks peaks by how likely they survive a noisy room. */
+  /** Integer from 0 to `MAX_STRENGTH` that encodes how likely the peak survives a noisy room. It is not a level. */
   strength: number;
 }
 
@@ -27,6 +30,17 @@ export function convertFrequencyToPitch(frequencyHz: number): number {
 
 export function convertPitchToFrequency(pitch: number): number {
   return MIN_FREQUENCY_HZ * 2 ** (pitch / 1200);
+}
+
+export function convertLogOddsToStrength(logOdds: number): number {
+  const strength = Math.round(STRENGTH_AT_EVEN_ODDS + STRENGTH_PER_LOG_ODDS * logOdds);
+  // The comparison also maps NaN, from non-finite input samples, to 0.
+  return strength > 0 ? Math.min(MAX_STRENGTH, strength) : 0;
+}
+
+/** Returns the probability that a peak of `strength` is found in both a reference and a noisy query. */
+export function convertStrengthToProbability(strength: number): number {
+  return 1 / (1 + Math.exp((STRENGTH_AT_EVEN_ODDS - strength) / STRENGTH_PER_LOG_ODDS));
 }
 
 /** Returns the `maxCount` strongest of `peaks` in their original order, in linear time. */

@@ -1,0 +1,27 @@
+export interface HiddenUnit {
+  weights: number[];
+  bias: number;
+  outputWeight: number;
+}
+
+/** A network with one hidden ReLU layer that rates a peak from its features. */
+export interface PeakModel {
+  units: HiddenUnit[];
+  bias: number;
+}
+
+export function computeActivation({ weights, bias }: HiddenUnit, features: number[]): number {
+  let sum = bias;
+  for (let index = 0, count = features.length; index < count; index++)
+    sum += weights[index] * features[index];
+  return sum > 0 ? sum : 0;
+}
+
+/** Returns the log-odds that the peak is found both in a reference and in a noisy query. */
+export function computeLogOdds({ units, bias }: PeakModel, features: number[]): number {
+  let logOdds = bias;
+  for (let index = 0; index < units.length; index++) {
+    logOdds += units[index].outputWeight * computeActivation(units[index], features);
+  }
+  return logOdds;
+}
