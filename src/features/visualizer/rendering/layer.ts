@@ -9,6 +9,9 @@ export const AUDIO_TEXTURE = 'audio';
 
 const AUDIO_INPUT = { texture: AUDIO_TEXTURE, isCubic: false };
 const STEP_INDEX_PERIOD = 1024;
+const MAX_STATE_PIXEL_COUNT = 2_080_000;
+/** All warm-up steps run within one frame, so they are kept small. Later steps add the detail. */
+const MAX_WARM_UP_PIXEL_COUNT = 160_000;
 
 /** One style on screen. There are two during a cross-fade. */
 export interface Layer {
@@ -31,8 +34,7 @@ function getStateTexture(style: VisualStyle, stepCount: number): string {
 
 function getUniforms(size: Size, layer: Layer, frame: LayerFrame): number[] {
   'worklet';
-  const stepIndex = layer.stepCount === 0 ? 0 : 1 + (layer.stepCount % STEP_INDEX_PERIOD);
-  return [size.width, size.height, stepIndex, ...frame.sharedUniforms];
+  return [size.width, size.height, layer.stepCount % STEP_INDEX_PERIOD, ...frame.sharedUniforms];
 }
 
 function stepSimulation(
@@ -44,7 +46,11 @@ function stepSimulation(
   'worklet';
   const side = Math.round(Math.sqrt(frame.size.width * frame.size.height));
   const shape = simulation.isSquare ? { width: side, height: side } : frame.size;
-  const size = fitToPixelCount(shape, simulation.maxPixelCount);
+  const isWarmingUp = layer.stepCount < simulation.warmUpStepCount;
+  const size = fitToPixelCount(
+    shape,
+    isWarmingUp ? MAX_WARM_UP_PIXEL_COUNT : MAX_STATE_PIXEL_COUNT,
+  );
   const previousState = {
     texture: getStateTexture(layer.style, layer.stepCount),
     isCubic: simulation.isCubic,

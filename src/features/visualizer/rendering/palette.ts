@@ -51,7 +51,7 @@ function toLinearRgb(color: HsvColor): number[] {
  */
 export function deriveShaderColors(palette: readonly string[] | null): number[] {
   const [bass, mid, treble] = selectBandColors(palette?.length ? palette : DEFAULT_PALETTE);
-  const shadow = { h: bass.h, s: bass.s * 0.85, v: 6 + bass.s * 0.08 };
+  const shadow = { h: bass.h, s: bass.s * 0.85, v: 7 + bass.s * 0.06 };
   const highlight = { h: treble.h, s: treble.s * 0.25, v: 100 };
   return [shadow, bass, mid, treble, highlight].flatMap(toLinearRgb);
 }

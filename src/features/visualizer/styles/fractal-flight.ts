@@ -60,27 +60,28 @@ half4 main(float2 pixel) {
   float3 point = origin + depth * ray;
   float3 normal = getNormal(point, inversionRadius, hit.x, 2 * pixelAngle * depth);
   float occlusion = pow(saturate(1.6 * hit.y), 1.2) * exp(-0.02 * stepCount);
-  float3 albedo = getGradientColor(0.5 + 0.5 * sin(5 * hit.y + 4 * hit.z + 0.5 * point.z * PI));
+  float3 albedo = getGradientColor(0.5 + 0.5 * sin(6 * hit.y + 4 * hit.z + 0.5 * point.z * PI + 1.5 * (point.x + point.y)));
 
-  float3 toLight = float3(0, 0, origin.z + 1.7) - point;
-  float lightFalloff = (3 + 1.5 * pulse) / (1 + dot(toLight, toLight));
+  float3 toLight = float3(0, 0, origin.z + 1.2) - point;
+  float lightFalloff = (5 + 1.5 * pulse) / (1 + dot(toLight, toLight));
   toLight = normalize(toLight);
   float diffuse = max(dot(normal, toLight), 0);
   float specular = pow(max(dot(reflect(ray, normal), toLight), 0), 20);
   float facing = max(dot(normal, -ray), 0);
   float3 light = occlusion * (
-    albedo * (diffuse * lightFalloff + 0.45 * facing * facing) +
+    albedo * (diffuse * lightFalloff + 0.3 * facing * facing) +
     highlightColor * specular * lightFalloff
   );
 
-  float wave = pow(0.5 + 0.5 * sin(PI * point.z - 2 * bassPhase), 8);
+  float wave = getCrest(PI * point.z - 2 * bassPhase, 8);
   float veins = exp(-90 * hit.z);
   light += trebleColor * veins * (0.05 + 0.9 * treble) * (0.25 + 1.5 * wave);
 
   float ahead = max(ray.z, 0);
-  float3 fog = shadowColor + 0.25 * bassColor * pow(ahead, 6) +
-    (0.5 + 0.5 * energy) * (midColor * pow(ahead, 30) + 2 * trebleColor * pow(ahead, 160));
-  return finishColor(mix(fog, light, exp(-0.075 * depth * depth)), pixel);
+  float glare = 4 / pow(1 + 420 * (1 - ahead), 1.8);
+  float3 fog = shadowColor + 0.035 * bassColor * pow(ahead, 3) + (0.5 + 0.5 * energy) *
+    (0.5 * bassColor * pow(ahead, 30) + mix(trebleColor, highlightColor, 0.4) * glare);
+  return finishColor(mix(fog, light, exp(-0.04 * depth * depth)), pixel);
 }
 `;
 

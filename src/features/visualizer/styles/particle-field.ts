@@ -31,7 +31,7 @@ float drawDisc(float distanceToCentre, float sharpRadius, float defocus) {
   float pixelSize = 1 / getPixelScale();
   float radius = length(float3(sharpRadius, defocus, 0.7 * pixelSize));
   float softness = pixelSize + 0.18 * radius;
-  return smoothstep(radius + softness, radius - softness, distanceToCentre) *
+  return fadeOut(radius - softness, radius + softness, distanceToCentre) *
     pow(sharpRadius / radius, 1.6);
 }
 
@@ -40,7 +40,7 @@ float3 drawParticle(float2 position, float column, float row, float depth) {
   float x = (column + 0.5 * random.x - 0.25) * COLUMN_SPACING;
   float height = getHeight(x, depth);
   float2 centre = float2(x, height - CAMERA_HEIGHT + 0.025 * (random.y - 0.5)) / depth;
-  float sparkle = treble * pow(0.5 + 0.5 * sin(3 * treblePhase + 90 * random.y), 14) * step(0.55, random.z);
+  float sparkle = treble * getCrest(3 * treblePhase + 90 * random.y, 14) * step(0.55, random.z);
   float sharpRadius = (0.005 + 0.005 * random.z * random.z + 0.005 * sparkle) / depth;
   float disc = drawDisc(distance(position, centre), sharpRadius, 0.026 * abs(1 / depth - 1 / FOCUS_DEPTH));
   float crest = 0.5 + 0.5 * height / getSwellHeight();
@@ -57,8 +57,8 @@ float3 drawRows(float2 position) {
     float2 world = position * depth + float2(0, CAMERA_HEIGHT);
     if (abs(world.y) > 0.7) continue;
     float above = world.y - getHeight(world.x, depth);
-    float fade = smoothstep(0, 2, rowsAhead) * smoothstep(float(ROW_COUNT), 25, rowsAhead);
-    light += fade * 0.012 * getGradientColor(0.4 + 1.5 * world.y) * smoothstep(0.2, 0, abs(above));
+    float fade = smoothstep(0, 2, rowsAhead) * fadeOut(25, float(ROW_COUNT), rowsAhead);
+    light += fade * 0.008 * getGradientColor(0.4 + 1.5 * world.y) * fadeOut(0, 0.2, abs(above));
     if (abs(above) > 0.12) continue;
     float row = mod(floor(advance) + float(index), 400);
     float column = floor(world.x / COLUMN_SPACING);
@@ -87,7 +87,7 @@ half4 main(float2 pixel) {
   float2 position = rotate(getPosition(pixel), 0.1 * sin(0.07 * time)) - float2(0, HORIZON);
   float2 fromGlow = (position - float2(0.6 * sin(0.05 * time), -0.1)) * float2(0.7, 2);
   float glow = (1 + 0.2 * pulse) / (1 + 4 * dot(fromGlow, fromGlow));
-  float3 light = shadowColor + 0.13 * bassColor * glow + 0.2 * midColor * pow(glow, 4);
+  float3 light = shadowColor + 0.09 * bassColor * glow * glow + 0.35 * midColor * pow(glow, 4);
   return finishColor(light + drawRows(position) + drawDust(position), pixel);
 }
 `;

@@ -44,6 +44,16 @@ float2 rotate(float2 point, float angle) {
   return float2(cosine * point.x - sine * point.y, sine * point.x + cosine * point.y);
 }
 
+// 1 up to 'start' and 0 from 'end'. smoothstep is undefined on some GPUs when its edges are reversed.
+float fadeOut(float start, float end, float value) {
+  return 1 - smoothstep(start, end, value);
+}
+
+// A periodic peak from 0 to 1, narrower with 'sharpness'. The base of pow must not round below 0.
+float getCrest(float phase, float sharpness) {
+  return pow(saturate(0.5 + 0.5 * sin(phase)), sharpness);
+}
+
 float3 getRandom(float2 seed) {
   float3 value = fract(seed.xyx * float3(0.3719, 0.2531, 0.1847) + seed.yxy * 0.0613 + 0.29);
   value = fract(value * (value.yzx + 23.17) * 7.31);
@@ -66,7 +76,8 @@ float3 getGradientColor(float position) {
 // Tone-maps linear light, darkens the corners and dithers against banding.
 half4 finishColor(float3 light, float2 pixel) {
   float2 offset = pixel / resolution - 0.5;
-  light = max(light, 0) * (1 - 1.1 * dot(offset, offset));
+  light = max(light, 0) * (1.5 - 1.6 * dot(offset, offset));
+  light *= (light + 0.015) / (light + 0.06);
   float peak = max(max(light.r, light.g), max(light.b, 0.0001));
   float3 mapped = mix(1 - exp(-light), light * (1 - exp(-peak)) / peak, 0.4);
   return half4(saturate(pow(mapped, float3(1 / 2.2)) + (getRandom(pixel).x - 0.5) / 255), 1);

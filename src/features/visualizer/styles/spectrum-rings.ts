@@ -27,7 +27,7 @@ float foldTurn(float turn, float count) {
 float3 drawBars(float2 polar, float2 span, float barCount, float lobeCount, float2 range, float3 color, float blur) {
   float barTurn = (floor(polar.y * barCount) + 0.5) / barCount;
   float level = readAudio(mix(range.x, range.y, foldTurn(barTurn, lobeCount)), 0).y;
-  float barLength = span.y * (1 - exp(-1.3 * level));
+  float barLength = span.y * (1 - exp(-1.5 * level * sqrt(level)));
   float along = polar.x - span.x;
   float across = (polar.y - barTurn) * TAU * polar.x;
   float halfWidth = 0.27 * TAU * span.x / barCount;
@@ -36,9 +36,9 @@ float3 drawBars(float2 polar, float2 span, float barCount, float lobeCount, floa
   float3 bar = mix(1.1 * color, 2 * color + 0.8 * highlightColor, tip * tip);
 
   float glowDistance = (along - 0.3 * span.y) / span.y;
-  float glow = 0.09 * (0.4 + energy) / (1 + 5 * glowDistance * glowDistance * (1 + glowDistance * glowDistance));
-  float rim = smoothstep(0.0015 + blur, 0, abs(along + halfWidth + 0.014));
-  return bar * smoothstep(blur, -blur, edge) + color * (glow + 0.5 * rim);
+  float glow = 0.06 * (0.4 + energy) / (1 + 5 * glowDistance * glowDistance * (1 + glowDistance * glowDistance));
+  float rim = fadeOut(0, 0.0015 + blur, abs(along + halfWidth + 0.014));
+  return bar * fadeOut(-blur, blur, edge) + color * (glow + 0.5 * rim);
 }
 
 float3 drawHistory(float2 polar, float blur) {
@@ -53,8 +53,8 @@ float3 drawHistory(float2 polar, float blur) {
   float level = 1 - exp(-history.y - 0.5 * history.z);
   float2 offset = float2((turn - dotTurn) * TAU * polar.x, (rings - age) * HISTORY_SPACING);
   float progress = age + fract(audioRow);
-  float radius = (0.002 + 0.016 * level * level) * smoothstep(0, 1.5, progress);
-  return getGradientColor(column) * smoothstep(blur, -blur, length(offset) - radius) *
+  float radius = (0.002 + 0.022 * level * level) * smoothstep(0, 1.5, progress);
+  return getGradientColor(column) * fadeOut(-blur, blur, length(offset) - radius) *
     smoothstep(0, 1, progress) * 1.1 * exp(-0.13 * progress);
 }
 
@@ -78,7 +78,7 @@ half4 main(float2 pixel) {
 
   float coreRadius = 0.055 + 0.04 * bass;
   light += bassColor * 0.5 * exp(-14 * radius);
-  light += mix(bassColor, highlightColor, 0.6) * 2 * smoothstep(0.003 + blur, 0.003 - blur, abs(radius - coreRadius));
+  light += mix(bassColor, highlightColor, 0.6) * 2 * fadeOut(0.003 - blur, 0.003 + blur, abs(radius - coreRadius));
   return finishColor(light, pixel);
 }
 `;

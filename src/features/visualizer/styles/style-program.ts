@@ -6,7 +6,6 @@ export interface Simulation {
   stepShader: string;
   /** The steps, including the initial one, that run before the first frame is shown. */
   warmUpStepCount: number;
-  maxPixelCount: number;
   /** False gives the state the frame's aspect ratio. */
   isSquare: boolean;
   /** Whether `stepShader` samples `state` with a Catmull-Rom filter, which blurs less than a linear one. */

@@ -8,7 +8,7 @@ import type { StyleProgram } from './style-program';
  */
 const displayShader = `${SHADER_PRELUDE}
 const int RING_COUNT = 30;
-const float RING_SPACING = 0.17;
+const float RING_SPACING = 0.13;
 const float NEAR_DEPTH = 0.3;
 const float POINT_COUNT = ${WAVEFORM_LENGTH};
 
@@ -26,7 +26,7 @@ float2 readWaveform(float position, float age) {
 }
 
 float2 getBend(float depth) {
-  return 0.045 * depth * depth * float2(sin(0.31 * travel + 0.35 * depth), 0.7 * cos(0.23 * travel + 0.3 * depth));
+  return 0.06 * depth * depth * float2(sin(0.31 * travel + 0.35 * depth), 0.7 * cos(0.23 * travel + 0.3 * depth));
 }
 
 float3 drawRing(float2 position, float age) {
@@ -47,15 +47,15 @@ float3 drawRing(float2 position, float age) {
   float offset = radius - baseRadius - waveform.x;
   float distanceToLine = abs(offset) * inversesqrt(1 + slope * slope);
 
-  float width = 0.003 + 0.004 * readAudio(0.5, age).z;
-  float blurredWidth = length(float2(width, 0.9 * depth / getPixelScale()));
+  float width = 0.0014 + 0.0022 * readAudio(0.5, age).z;
+  float blurredWidth = length(float2(width, 0.8 * depth / getPixelScale()));
   float core = exp(-pow(distanceToLine / blurredWidth, 2)) * width / blurredWidth;
-  float halo = 0.1 * exp(-40 * distanceToLine) + 0.03 * smoothstep(0.22, 0, abs(radius - baseRadius));
-  float spark = treble * pow(0.5 + 0.5 * sin(3 * angle + 2 * treblePhase + row * TAU * 5 / AUDIO_ROW_COUNT), 24);
+  float halo = 0.14 * exp(-70 * distanceToLine) + 0.012 * fadeOut(0, 0.3, abs(radius - baseRadius));
+  float spark = treble * getCrest(3 * angle + 2 * treblePhase + row * TAU * 5 / AUDIO_ROW_COUNT, 24);
 
   float3 color = getGradientColor(0.5 + 0.5 * sin(row * TAU * 2 / AUDIO_ROW_COUNT + 0.9 * sin(angle)));
-  float fade = smoothstep(0, 0.55, progress) * smoothstep(1, 0.93, progress);
-  return fade * (color * (2.4 * core + halo * (1 + 2 * spark)) + highlightColor * core * (0.15 + 4 * spark));
+  float fade = smoothstep(0, 0.7, progress) * fadeOut(0.93, 1, progress);
+  return fade * (color * (3.4 * core + halo * (1 + 2 * spark)) + highlightColor * core * (0.15 + 4 * spark));
 }
 
 half4 main(float2 pixel) {
@@ -63,7 +63,7 @@ half4 main(float2 pixel) {
   float farDepth = NEAR_DEPTH + float(RING_COUNT) * RING_SPACING;
   float distanceToEnd = distance(position, getBend(farDepth) / farDepth);
   float3 light = shadowColor + (0.5 + 0.5 * energy) *
-    (0.3 * bassColor * exp(-4 * distanceToEnd) + 1.2 * trebleColor * exp(-22 * distanceToEnd));
+    (0.25 * bassColor * exp(-5 * distanceToEnd) + 3 * mix(trebleColor, highlightColor, 0.5) * exp(-34 * distanceToEnd));
   for (int age = 0; age < RING_COUNT; age++) light += drawRing(position, float(age));
   return finishColor(light, pixel);
 }
