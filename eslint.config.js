@@ -13,6 +13,7 @@ module.exports = defineConfig([
     'src/lib/api/schema.d.ts',
   ]),
   expoConfig,
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,

@@ -8,12 +8,12 @@ import { createFakeBilling } from './billing/fake-billing';
 import { DevControls } from './dev-controls';
 import { createDevTurntable } from './listening/create-dev-turntable';
 
-const DEV_SERVER_PORT = 4000;
+const serverPort = process.env.EXPO_PUBLIC_API_PORT ?? 4000;
 
 // The server runs beside the bundler, so a phone finds it at the bundler's host.
 const bundlerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 const services = createServices(
-  process.env.EXPO_PUBLIC_API_URL ?? `http://${bundlerHost}:${DEV_SERVER_PORT}`,
+  process.env.EXPO_PUBLIC_API_URL ?? `http://${bundlerHost}:${serverPort}`,
 );
 const billing = createFakeBilling(services.keyValueStorage, services.clock);
 const turntable = createDevTurntable(services);

@@ -17,14 +17,15 @@ import { DISC_LABEL_RATIO, VinylDisc } from './ui/vinyl-disc';
 const DISC_RATIO = 0.95;
 const SLEEVE_RADIUS_RATIO = 0.04;
 const ROTATION_PERIOD_MS = 5400;
-/** How far the disc leaves the sleeve, as a fraction of the sleeve's size. */
 export const DISC_OVERHANG_RATIO = 0.48;
-const RESTING_OVERHANG_RATIO = 0.22;
+const RESTING_OVERHANG_FACTOR = 0.46;
 
 interface VinylRecordProps {
   artUrl: string | null;
-  /** The sleeve's size. The component is wider by `DISC_OVERHANG_RATIO`. */
+  /** The sleeve's size. The component is wider by `overhangRatio`. */
   size: number;
+  /** How far the playing disc leaves the sleeve, as a fraction of `size`. */
+  overhangRatio?: number;
   isPlaying: boolean;
   /** The disc flips when this changes. */
   sideLabel: string | null;
@@ -34,6 +35,7 @@ interface VinylRecordProps {
 export function VinylRecord({
   artUrl,
   size,
+  overhangRatio = DISC_OVERHANG_RATIO,
   isPlaying,
   sideLabel,
 }: VinylRecordProps): ReactElement {
@@ -43,9 +45,9 @@ export function VinylRecord({
   const shownSideLabel = useRef(sideLabel);
 
   useEffect(() => {
-    const ratio = isPlaying ? DISC_OVERHANG_RATIO : RESTING_OVERHANG_RATIO;
+    const ratio = overhangRatio * (isPlaying ? 1 : RESTING_OVERHANG_FACTOR);
     overhang.set(withTiming(ratio, { duration: ALBUM_TRANSITION_MS }));
-  }, [isPlaying, overhang]);
+  }, [isPlaying, overhang, overhangRatio]);
 
   useEffect(() => {
     if (shownSideLabel.current === sideLabel) return;
@@ -70,7 +72,7 @@ export function VinylRecord({
     </Animated.View>
   );
   return (
-    <View style={[styles.frame, { width: size * (1 + DISC_OVERHANG_RATIO), height: size }]}>
+    <View style={[styles.frame, { width: size * (1 + overhangRatio), height: size }]}>
       <Animated.View style={[styles.disc, { borderRadius: size }, discStyle]}>
         <VinylDisc size={size * DISC_RATIO} label={label} />
       </Animated.View>

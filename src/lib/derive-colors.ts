@@ -35,7 +35,8 @@ function raiseContrast(
   scheme: ColorScheme,
   min: number,
 ): Colord {
-  const isReadable = surfaces.every((surface) => color.contrast(surface) >= min);
+  const roundedColor = new Colord(color.toHex());
+  const isReadable = surfaces.every((surface) => roundedColor.contrast(surface) >= min);
   if (isReadable) return color;
   const next = scheme === 'dark' ? color.lighten(LIGHTNESS_STEP) : color.darken(LIGHTNESS_STEP);
   return raiseContrast(next, surfaces, scheme, min);

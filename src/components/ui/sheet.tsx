@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIXED_COLORS } from '@/constants/colors';
 import { MAX_FORM_WIDTH, RADIUS, SPACE, TWO_COLUMN_MIN_WIDTH } from '@/constants/layout';
-import { useColors } from '@/hooks/use-colors';
+import { ColorsContext, useColors } from '@/hooks/use-colors';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -29,7 +29,12 @@ interface SheetProps {
 
 /** A bottom sheet on phones, and a centred dialog on wide screens. */
 export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactElement {
-  const colors = useColors();
+  const screenColors = useColors();
+  // Dark surfaces get lighter as they rise, so that the sheet and the cards in it both stand out.
+  const colors =
+    screenColors.scheme === 'dark'
+      ? { ...screenColors, background: screenColors.card, card: screenColors.inset }
+      : screenColors;
   const insets = useSafeAreaInsets();
   const isDialog = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
   return (
@@ -59,7 +64,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
         />
         <Animated.View
           entering={isDialog ? undefined : SlideInDown.duration(ENTER_DURATION_MS)}
-          style={[styles.sheet, { backgroundColor: colors.card }, isDialog && styles.dialog]}
+          style={[styles.sheet, { backgroundColor: colors.background }, isDialog && styles.dialog]}
         >
           <XStack alignItems="center" paddingLeft="$lg" paddingRight="$ms" paddingTop="$ms">
             <Text variant="headline" role="heading" style={styles.title}>
@@ -74,7 +79,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
               !isDialog && { paddingBottom: insets.bottom + SPACE.lg },
             ]}
           >
-            {children}
+            <ColorsContext value={colors}>{children}</ColorsContext>
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -17,12 +17,10 @@ import { getStatusText } from './status-text';
 /** The text and controls of the states that have no song. */
 export function WaitingView(): ReactElement {
   const router = useRouter();
+  const { listening } = useRuntime();
   const nowPlaying = useNowPlaying((state) => state);
   const mode = useSetting('mode');
-  const hasAccess = useStore(
-    useRuntime().listening.microphoneStore,
-    ({ access }) => access === 'granted',
-  );
+  const hasAccess = useStore(listening.microphoneStore, ({ access }) => access === 'granted');
   const { title, message } = getStatusText(nowPlaying, mode);
   return (
     <>
@@ -40,7 +38,10 @@ export function WaitingView(): ReactElement {
         </>
       )}
       <SessionNotices />
-      <XStack paddingHorizontal="$xxl">
+      <XStack paddingHorizontal="$xl">
+        {nowPlaying.nextSide && !nowPlaying.isAwaitingFlip && (
+          <ActionButton icon="sync-outline" label="Flipped" onPress={() => listening.flipSide()} />
+        )}
         {nowPlaying.status !== 'notFound' && (
           <ActionButton
             icon="search-outline"

@@ -1,0 +1,89 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { createTestServices } from '../create-test-services';
+import { buildAlbum, buildAlbumSummary, buildSide } from '../factories';
+import { advanceTime, renderApp } from '../render-app';
+
+const ALBUM = buildAlbum();
+const REISSUE = buildAlbum({
+  sourceId: 12,
+  label: 'Second Wind',
+  sides: [buildSide('A', ['First Ferry']), buildSide('B', ['Low Tide', 'Lantern'], 2)],
+});
+
+const buildAlbumList = (albums) => ({
+  results: albums.map(buildAlbumSummary),
+  nextPage: null,
+  isPartial: false,
+  attribution: null,
+});
+
+function createServices(searchResults = [ALBUM]) {
+  const services = createTestServices();
+  [REISSUE, ALBUM].forEach((album) => services.server.addAlbum(album));
+  services.server.setRoute('GET /albums/master-1/pressings', () =>
+    buildAlbumList([ALBUM, REISSUE]),
+  );
+  services.server.setRoute('GET /albums/search', () => buildAlbumList(searchResults));
+  return services;
+}
+
+async function searchAlbums(services) {
+  const app = await renderApp({ services });
+  fireEvent.press(screen.getByText('Find an album'));
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'harbour');
+  await advanceTime(1000);
+  return app;
+}
+
+describe('choosing another pressing', () => {
+  async function chooseReissue() {
+    const { runtime } = await renderApp({ services: createServices() });
+    await act(async () => runtime.listening.startTrack(ALBUM, 2));
+    fireEvent.press(screen.getByText('Wrong album?'));
+    fireEvent.press(await screen.findByText(/Second Wind/));
+    await advanceTime(1000);
+    return runtime;
+  }
+
+  it('shows the current track on that pressing’s side', async () => {
+    await chooseReissue();
+
+    expect(screen.getByText('Side B · Track 1 of 2')).toBeOnTheScreen();
+  });
+
+  it('is remembered for the next match', async () => {
+    const runtime = await chooseReissue();
+
+    expect((await runtime.albums.loadAlbum({ albumId: 'master-1', sourceId: 11 })).sourceId).toBe(
+      12,
+    );
+  });
+});
+
+describe('search', () => {
+  it('starts the bar at the track that the user taps', async () => {
+    await searchAlbums(createServices());
+
+    fireEvent.press(await screen.findByText('Harbour Lights'));
+    fireEvent.press(await screen.findByText('Lantern'));
+    await advanceTime(0);
+
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 67 });
+  });
+
+  it('offers to type in an album that it does not find', async () => {
+    await searchAlbums(createServices([]));
+
+    expect(await screen.findByText('Type in an album')).toBeOnTheScreen();
+  });
+
+  it('says that the device is offline', async () => {
+    const services = createServices();
+    services.server.isOnline = false;
+
+    await searchAlbums(services);
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+  });
+});
