@@ -36,7 +36,9 @@ export async function scanDirectory(rootDirectory: string): Promise<DirectorySca
       else if (stats.isFile() && IMAGE_EXTENSION.test(entryPath)) scan.imagePaths.push(entryPath);
       else scan.skippedFiles.push({ path: entryPath, reason: 'not a supported audio file type' });
     } catch (error) {
-      scan.skippedFiles.push({ path: entryPath, reason: `unreadable (${describeError(error)})` });
+      // Node replaces the bytes of a name that is not UTF-8, and then cannot open the file.
+      const cause = entryPath.includes('\uFFFD') ? 'its name is not UTF-8' : describeError(error);
+      scan.skippedFiles.push({ path: entryPath, reason: `unreadable (${cause})` });
     }
   }
 
