@@ -9,3 +9,4 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-video', () => jest.requireActual('./loops/fake-expo-video'));
