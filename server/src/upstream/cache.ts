@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { BaseContext } from '../context.ts';
 import { UpstreamError } from './errors.ts';
 
@@ -8,13 +9,14 @@ import { UpstreamError } from './errors.ts';
 const FORMAT_VERSION = 1;
 const LEASE_MS = 10_000;
 const POLL_INTERVAL_MS = 25;
+const MAX_MEMORY_ENTRY_COUNT = 500;
 
 export interface Cached<Value> {
   value: Value;
   fetchedAt: Date;
 }
 
-/** Upstream results in PostgreSQL. An expired value is never returned. */
+/** Upstream results in PostgreSQL. An expired value is never returned. Callers must not mutate one. */
 export interface UpstreamCache {
   /** Concurrent calls for one `key`, on any instance, run `load` once and share its outcome. */
   getOrLoad<Value>(key: string, ttlMs: number, load: () => Promise<Value>): Promise<Cached<Value>>;
@@ -37,6 +39,8 @@ export function createUpstreamCache({ config, db, clock }: BaseContext): Upstrea
   const baseUrls = [config.discogsBaseUrl, config.wikipediaBaseUrl];
   const keyPrefix = `${createCacheKey(`v${FORMAT_VERSION}`, baseUrls).slice(0, 16)}:`;
   const toStoredKey = (key: string): string => keyPrefix + key;
+  // A value never changes before it expires, so each instance can keep the recent ones.
+  const recentValues = new LRUCache<string, Cached<unknown>>({ max: MAX_MEMORY_ENTRY_COUNT });
   const pendingLoads = new Map<string, Promise<Cached<unknown>>>();
   const hasNoLease = sql<boolean>`coalesce(upstream_cache.lease_expires_at <= now(), true)`;
 
@@ -114,6 +118,9 @@ export function createUpstreamCache({ config, db, clock }: BaseContext): Upstrea
     ttlMs: number,
     load: () => Promise<Value>,
   ): Promise<Cached<Value>> {
+    const recent = recentValues.get(key) as Cached<Value> | undefined;
+    if (recent && recent.fetchedAt.getTime() + ttlMs > clock.now().getTime()) return recent;
+
     const pendingLoad = pendingLoads.get(key) as Promise<Cached<Value>> | undefined;
     if (pendingLoad) {
       // This caller may have a higher priority than the one that was deferred.
@@ -126,7 +133,9 @@ export function createUpstreamCache({ config, db, clock }: BaseContext): Upstrea
       pendingLoads.delete(key);
     });
     pendingLoads.set(key, newLoad);
-    return newLoad as Promise<Cached<Value>>;
+    const loaded = await newLoad;
+    recentValues.set(key, loaded);
+    return loaded as Cached<Value>;
   }
 
   return {

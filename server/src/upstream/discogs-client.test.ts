@@ -94,8 +94,9 @@ describe('cache', () => {
   });
 
   it('takes over the lease of an instance that stopped', async () => {
-    const { client, db } = await startServerForTest({ releases });
-    await client.get('/albums/release-1');
+    const { client, db, startSecondInstance } = await startServerForTest({ releases });
+    const otherClient = (await startSecondInstance()).createClient();
+    await otherClient.get('/albums/release-1');
     const abandoned = {
       value: null,
       expires_at: new Date(0),

@@ -25,6 +25,9 @@ interface Row {
   durationMs: number | null;
 }
 
+/** "B.1" or "B.II". */
+const DOTTED_SIDE_PATTERN = /^[A-Z]+\.(\d+|[IVX]+)$/;
+
 function isPartOfSameTrack(previous: Position | null, position: Position | null): boolean {
   if (!previous || !position?.part) return false;
   return formatTrackPosition(previous) === formatTrackPosition(position);
@@ -116,8 +119,16 @@ function groupIndexRow(indexRow: Row, children: Row[], isSidedList: boolean): Ro
   }));
 }
 
+/** Under an index row "B.1" is a part of side B, unless the other tracks are numbered that way too. */
+function markDottedPart(child: Row, tracklist: DiscogsTrack[]): Row {
+  const part = DOTTED_SIDE_PATTERN.exec(child.source.position)?.[1];
+  const hasDottedTracks = tracklist.some((row) => DOTTED_SIDE_PATTERN.test(row.position));
+  if (!part || !child.position || hasDottedTracks) return child;
+  return { ...child, position: { ...child.position, number: null, part: part.toLowerCase() } };
+}
+
 /** Old recordings have no `type_`; their headings are the rows without position or duration. */
-export function isHeading(row: DiscogsSubTrack, tracklist: DiscogsTrack[]): boolean {
+function isHeading(row: DiscogsSubTrack, tracklist: DiscogsTrack[]): boolean {
   if (row.type_ !== '') return row.type_ === 'heading';
   return !row.position && !row.duration && tracklist.some((other) => other.position !== '');
 }
@@ -149,7 +160,10 @@ export function groupRows(tracklist: DiscogsTrack[]): RowGroup[] {
   for (const row of tracklist) {
     if (row.sub_tracks.length > 0) {
       flushFlatRows();
-      appendGroups(groupIndexRow(parseRow(row), row.sub_tracks.map(parseRow), isSidedList));
+      const children = row.sub_tracks
+        .filter((child) => child.type_ !== 'heading')
+        .map((child) => markDottedPart(parseRow(child), tracklist));
+      appendGroups(groupIndexRow(parseRow(row), children, isSidedList));
     } else if (isHeading(row, tracklist)) {
       flushFlatRows();
       headingRows = [row];

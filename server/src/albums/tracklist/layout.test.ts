@@ -103,6 +103,18 @@ describe('index rows and parts', () => {
     expect(getSides(`A1=1:00 ${rows}`)[1]?.tracks).toMatchObject([{ durationMs }]);
   });
 
+  it.each([
+    ['parts', 'A1', 'A:1 B:1'],
+    ['tracks when the other side is numbered alike', 'A.1', 'A:1 B:2'],
+  ])('reads B.1 and B.2 under an index row as %s', (_kind, firstRow, expected) => {
+    const rows = [...createRows(firstRow), createIndexRow('Suite', '', 'B.1 B.2')];
+    expect(summarizeSides(rows)).toBe(expected);
+  });
+
+  it('skips a heading among the children of an index row', () => {
+    expect(summarizeSides([createIndexRow('Opera', '', 'A1 # A2')])).toBe('A:2');
+  });
+
   it('keeps Roman-numbered movements on the side of their index row', () => {
     const rows = [
       ...createRows('A1'),
