@@ -130,7 +130,7 @@ export class SessionSimulator {
     const { query } = this.session.schedule;
     if (query?.phase !== 'sampling') return;
     if (this.sample?.queryId !== query.id) {
-      this.sample = { queryId: query.id, endMs: this.nowMs + SAMPLE_DURATION_MS - GATE_WINDOW_MS };
+      this.sample = { queryId: query.id, endMs: this.nowMs + SAMPLE_DURATION_MS - query.leadInMs };
     }
     if (this.nowMs < this.sample.endMs) return;
 

@@ -30,11 +30,10 @@ export function createAudioPipeline(
 
   function sampleAudio({ frames, endedAtMs }: AnalyzedAudio): void {
     const { query } = sessionStore.getState().schedule;
-    const queryId = query?.phase === 'sampling' ? query.id : null;
-    const fingerprint = sampler.push(frames, queryId);
-    if (fingerprint === null || queryId === null) return;
+    const fingerprint = sampler.push(frames, query?.phase === 'sampling' ? query : null);
+    if (fingerprint === null || query === null) return;
     sessionStore.dispatch({ type: 'sampleCompleted', sampleEndedAtMs: endedAtMs });
-    void sendQuery(dependencies, sessionStore, queryId, fingerprint);
+    void sendQuery(dependencies, sessionStore, query.id, fingerprint);
   }
 
   return {

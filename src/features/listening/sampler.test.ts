@@ -15,7 +15,7 @@ function takeSample() {
   const startIndex = countFrames(5000);
   sampler.push(frames.slice(0, startIndex), null);
   for (const [index, frame] of frames.slice(startIndex).entries()) {
-    const fingerprint = sampler.push([frame], 1);
+    const fingerprint = sampler.push([frame], { id: 1, phase: 'sampling', leadInMs: 3000 });
     if (fingerprint !== null) return { fingerprint, waitMs: index * FRAME_DURATION_MS };
   }
   throw new Error('The sample did not complete');

@@ -5,54 +5,56 @@ import {
   type QueryBuilder,
 } from '@gatefold/fingerprint';
 
-import { GATE_WINDOW_MS, SAMPLE_DURATION_MS } from './session/timing';
+import type { SamplingQuery } from './session/session';
+import { MAX_LEAD_IN_MS, SAMPLE_DURATION_MS } from './session/timing';
 
-const GATE_FRAME_COUNT = Math.ceil(GATE_WINDOW_MS / FRAME_DURATION_MS);
-const SAMPLE_FRAME_COUNT = Math.floor(SAMPLE_DURATION_MS / FRAME_DURATION_MS);
-/** Frames of the backlog to process with each buffer. All at once would stall a phone's UI. */
-const CATCH_UP_FRAME_COUNT = 3;
+/** Frames of the lead-in to process with each buffer. All at once would stall a phone's UI. */
+const CATCH_UP_FRAME_COUNT = 5;
 
 export interface Sampler {
   /**
-   * Adds `frames` to the sample of `queryId`, and returns the fingerprint once it is complete.
-   * With a null `queryId` it only keeps the last 3 s of frames, and computes no peaks.
+   * Adds `frames` to the sample of `query`, and returns the fingerprint once it is complete.
+   * With a null `query` it only keeps the latest frames for a lead-in, and computes no peaks.
    */
-  push(frames: AnalysisFrame[], queryId: number | null): string | null;
+  push(frames: AnalysisFrame[], query: SamplingQuery | null): string | null;
 }
 
 interface Sample {
   queryId: number;
   builder: QueryBuilder;
+  /** Frames that the builder has yet to receive. */
   backlog: AnalysisFrame[];
-  frameCount: number;
+  processedCount: number;
+}
+
+function countFrames(durationMs: number): number {
+  return Math.floor(durationMs / FRAME_DURATION_MS);
 }
 
 export function createSampler(): Sampler {
   let recentFrames: AnalysisFrame[] = [];
   let sample: Sample | null = null;
 
+  function startSample({ id, leadInMs }: SamplingQuery): Sample {
+    const backlog = recentFrames.slice(-countFrames(leadInMs));
+    return { queryId: id, builder: createQueryBuilder(), backlog, processedCount: 0 };
+  }
+
   return {
-    push(frames, queryId) {
-      recentFrames = recentFrames.concat(frames).slice(-GATE_FRAME_COUNT);
-      if (queryId === null) {
+    push(frames, query) {
+      recentFrames = recentFrames.concat(frames).slice(-countFrames(MAX_LEAD_IN_MS));
+      if (query === null) {
         sample = null;
         return null;
       }
-      if (sample?.queryId === queryId) sample.backlog.push(...frames);
-      else {
-        sample = {
-          queryId,
-          builder: createQueryBuilder(),
-          backlog: [...recentFrames],
-          frameCount: 0,
-        };
-      }
+      if (sample?.queryId === query.id) sample.backlog.push(...frames);
+      else sample = startSample(query);
 
       const { builder, backlog } = sample;
-      const isComplete = sample.frameCount + backlog.length >= SAMPLE_FRAME_COUNT;
+      const isComplete = sample.processedCount + backlog.length >= countFrames(SAMPLE_DURATION_MS);
       const batch = backlog.splice(0, isComplete ? Infinity : frames.length + CATCH_UP_FRAME_COUNT);
       batch.forEach((frame) => builder.push(frame));
-      sample.frameCount += batch.length;
+      sample.processedCount += batch.length;
       return isComplete ? builder.finish() : null;
     },
   };

@@ -32,6 +32,7 @@ export function createDeviceMicrophone(): Microphone {
     openSystemSettings: () => Linking.openSettings(),
 
     async open(onBuffer) {
+      // eslint-disable-next-line import/namespace -- The rule takes the native module for a namespace.
       const stream = new AudioModule.AudioStream({
         sampleRate: REQUESTED_SAMPLE_RATE,
         channels: 1,

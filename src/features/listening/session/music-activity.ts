@@ -3,29 +3,22 @@ import { skipPause } from './plays';
 import { clearWait, rescheduleAfterGap } from './schedule';
 import type { GateState } from './session-event';
 import {
+  estimateLeadInMs,
   isCapturing,
   isMusicPlaying,
   updateSchedule,
   type MusicActivity,
   type Session,
 } from './session';
-import {
-  GATE_RELEASE_MS,
-  GATE_WINDOW_MS,
-  IDLE_TIMEOUT_MS,
-  NEEDLE_MOVE_SILENCE_MS,
-  TRACK_GAP_MS,
-} from './timing';
+import { GATE_RELEASE_MS, IDLE_TIMEOUT_MS, NEEDLE_MOVE_SILENCE_MS, TRACK_GAP_MS } from './timing';
 
 function updateMusic(session: Session, changes: Partial<MusicActivity>): Session {
   return { ...session, music: { ...session.music, ...changes } };
 }
 
 function resumeMusic(session: Session, stoppedAtMs: number, nowMs: number): Session {
-  const { audibleSinceMs, startedAtMs } = session.music;
-  // The gate needs a few seconds to tell music from other sound, so the start lies in the past.
-  const resumedAtMs = Math.max(audibleSinceMs ?? nowMs, nowMs - GATE_WINDOW_MS, stoppedAtMs);
-  if (startedAtMs !== null && resumedAtMs - stoppedAtMs < TRACK_GAP_MS) {
+  const resumedAtMs = Math.max(nowMs - estimateLeadInMs(session.music, nowMs), stoppedAtMs);
+  if (session.music.startedAtMs !== null && resumedAtMs - stoppedAtMs < TRACK_GAP_MS) {
     return updateMusic(session, { stoppedAtMs: null });
   }
   const resumed = updateMusic(session, { stoppedAtMs: null, startedAtMs: resumedAtMs });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { LISTENING_MODES, type ListeningMode } from '@/features/settings/settings-schema';
 import { SessionSimulator, startPlaying } from '@test/listening/session-simulator';

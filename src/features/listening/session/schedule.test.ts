@@ -28,6 +28,24 @@ describe('query schedule', () => {
     expect(simulator.queryTimesMs).toEqual([gateOpenMs + 7 * SECOND_MS]);
   });
 
+  it('reaches back to the start of the music when the gate opens late', () => {
+    const simulator = new SessionSimulator();
+    const gate = { isAudible: true, isOpen: false, isMusicSustained: false };
+    simulator.dispatch({ type: 'gateRead', gate });
+    simulator.nowMs += 5 * SECOND_MS;
+    simulator.dispatch({ type: 'gateRead', gate: { ...gate, isOpen: true } });
+    expect(simulator.session.schedule.query).toMatchObject({ leadInMs: 5 * SECOND_MS });
+  });
+
+  it('leaves the talk before the music out of the sample', () => {
+    const simulator = new SessionSimulator();
+    simulator.isTalking = true;
+    simulator.advance(MINUTE_MS);
+    simulator.dropNeedle(album, 'A1');
+    simulator.advance(4 * SECOND_MS);
+    expect(simulator.session.schedule.query).toMatchObject({ leadInMs: 3 * SECOND_MS });
+  });
+
   it('sends no query until the matched track has ended', () => {
     const simulator = startPlaying(album, 'A1');
     simulator.advance(4 * MINUTE_MS - 10 * SECOND_MS);

@@ -1,5 +1,6 @@
 import { getTrackEndMs, hasPlaybackRunOut, stopPlayback } from './playback';
 import {
+  estimateLeadInMs,
   isEnrolling,
   isManualSidePlaying,
   updateSchedule,
@@ -85,7 +86,13 @@ export function startDueQuery(session: Session, nowMs: number): Session {
   const isDue = schedule.query === null && nowMs >= schedule.dueAtMs && music.isGateOpen;
   if (!isDue || pendingSide !== null || isEnrolling(session)) return session;
   const id = schedule.lastQueryId + 1;
-  return updateSchedule(session, { query: { id, phase: 'sampling' }, lastQueryId: id });
+  // The lead-in stops short of the track that the schedule has just waited out.
+  const extraMs = Math.min(
+    estimateLeadInMs(music, nowMs) - GATE_WINDOW_MS,
+    nowMs - schedule.dueAtMs,
+  );
+  const leadInMs = GATE_WINDOW_MS + Math.max(extraMs, 0);
+  return updateSchedule(session, { query: { id, phase: 'sampling', leadInMs }, lastQueryId: id });
 }
 
 export function completeSample(session: Session, sampleEndedAtMs: number, nowMs: number): Session {

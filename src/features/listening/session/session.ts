@@ -1,6 +1,8 @@
 import type { ListeningMode } from '@/features/settings/settings-schema';
 import type { Album, RecognitionMatch } from '@/lib/api/api-types';
 
+import { GATE_WINDOW_MS, MAX_LEAD_IN_MS, SAMPLE_DURATION_MS } from './timing';
+
 export type AlbumCandidate = RecognitionMatch['otherAlbums'][number];
 
 /** What the music gate has reported. It changes on transitions only, not with every buffer. */
@@ -14,8 +16,15 @@ export interface MusicActivity {
   stoppedAtMs: number | null;
 }
 
+export interface SamplingQuery {
+  id: number;
+  phase: 'sampling';
+  /** The audio from before the query's start with which its sample begins. */
+  leadInMs: number;
+}
+
 export type Query =
-  | { id: number; phase: 'sampling' }
+  | SamplingQuery
   | { id: number; phase: 'awaitingResponse'; sentAtMs: number; sampleEndedAtMs: number };
 
 export type FailureReason = 'noMatch' | 'serverUnreachable';
@@ -136,6 +145,13 @@ export function isCapturing(session: Session): boolean {
 
 export function isMusicPlaying(session: Session): boolean {
   return session.music.stoppedAtMs === null;
+}
+
+/** How long the music that the gate has just noticed has been playing. */
+export function estimateLeadInMs({ audibleSinceMs }: MusicActivity, nowMs: number): number {
+  const audibleMs = nowMs - (audibleSinceMs ?? nowMs);
+  // Sound that began longer ago was something else, such as talk.
+  return audibleMs > SAMPLE_DURATION_MS ? GATE_WINDOW_MS : Math.min(audibleMs, MAX_LEAD_IN_MS);
 }
 
 export function isManualRecord(record: CurrentRecord | null): record is CurrentRecord {

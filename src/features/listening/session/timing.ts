@@ -1,5 +1,7 @@
 /** The music that opens the gate. It is the first part of the sample. */
 export const GATE_WINDOW_MS = 3000;
+/** The most that a sample reaches back, when the gate was slow to open after a silence. */
+export const MAX_LEAD_IN_MS = 6000;
 /** The gate averages the level over this time, so it reports a silence that much late. */
 export const GATE_RELEASE_MS = 400;
 export const SAMPLE_DURATION_MS = 10_000;
