@@ -12,14 +12,19 @@ export const NEW_GROUPS_PER_IP_PER_DAY = 1000;
 
 export type SyncContext = Pick<Context, 'config' | 'db' | 'clock'>;
 
-interface Counter {
+export interface Counter {
   key: string;
   limit: number;
   windowMs: number;
 }
 
 /** Adds `amount` to a fixed-window counter that all instances share. Throws 429 above its limit. */
-async function consume(db: Database, now: Date, counter: Counter, amount: number): Promise<void> {
+export async function consumeCounter(
+  db: Database,
+  now: Date,
+  counter: Counter,
+  amount: number,
+): Promise<void> {
   const isExpired = sql`sync_usage_counters.expires_at <= ${now}`;
   const row = await db
     .insertInto('sync_usage_counters')
@@ -57,7 +62,7 @@ export async function consumeGuess(
     ...(isLinkCode ? [{ key: 'global-guess', limit: global, windowMs }] : []),
   ];
   await db.transaction().execute(async (trx) => {
-    for (const counter of counters) await consume(trx, clock.now(), counter, 1);
+    for (const counter of counters) await consumeCounter(trx, clock.now(), counter, 1);
   });
 }
 
@@ -77,7 +82,12 @@ export async function refundGuess(db: Database, caller: Caller): Promise<void> {
 
 export function consumeNewGroup({ db, clock }: SyncContext, caller: Caller): Promise<void> {
   const key = `address-group:${caller.addressHash}`;
-  return consume(db, clock.now(), { key, limit: NEW_GROUPS_PER_IP_PER_DAY, windowMs: DAY_MS }, 1);
+  return consumeCounter(
+    db,
+    clock.now(),
+    { key, limit: NEW_GROUPS_PER_IP_PER_DAY, windowMs: DAY_MS },
+    1,
+  );
 }
 
 /** Throws when an upload that adds `addedBytes` takes its group, its address or the server over a limit. */
@@ -99,7 +109,7 @@ export async function consumeStorage(
 
   const key = `address-byte:${caller.addressHash}`;
   const limit = config.syncDailyLimitBytesPerIp;
-  await consume(db, clock.now(), { key, limit, windowMs: DAY_MS }, addedBytes);
+  await consumeCounter(db, clock.now(), { key, limit, windowMs: DAY_MS }, addedBytes);
 }
 
 export async function deleteExpiredRows({ db, clock }: SyncContext): Promise<void> {
