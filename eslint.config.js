@@ -15,7 +15,7 @@ module.exports = defineConfig([
   expoConfig,
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

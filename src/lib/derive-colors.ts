@@ -6,6 +6,8 @@ import { BASE_COLORS, type Colors, type ColorScheme } from '@/constants/colors';
 extend([a11yPlugin]);
 
 const MIN_TEXT_CONTRAST = 4.5;
+/** The margin keeps accent text readable on `accentSoft` too. */
+const MIN_ACCENT_CONTRAST = 5.5;
 const LIGHTNESS_STEP = 0.02;
 
 /** HSL lightness and the saturation limit of each tinted surface, in percent. */
@@ -17,6 +19,10 @@ const SURFACES = {
 function getChroma(color: Colord): number {
   const { r, g, b } = color.toRgb();
   return Math.max(r, g, b) - Math.min(r, g, b);
+}
+
+function findMostColorful(colors: Colord[]): Colord {
+  return colors.reduce((best, color) => (getChroma(color) > getChroma(best) ? color : best));
 }
 
 function tintSurface(
@@ -47,9 +53,8 @@ export function deriveColors(palette: readonly string[] | null, scheme: ColorSch
   const base = BASE_COLORS[scheme];
   if (palette === null) return base;
 
-  const source = palette
-    .map((hex) => new Colord(hex))
-    .reduce((best, color) => (getChroma(color) > getChroma(best) ? color : best));
+  const paletteColors = palette.map((hex) => new Colord(hex));
+  const source = findMostColorful(paletteColors);
   const surfaces = {
     backgroundTint: tintSurface(source, SURFACES[scheme].backgroundTint),
     background: tintSurface(source, SURFACES[scheme].background),
@@ -58,8 +63,10 @@ export function deriveColors(palette: readonly string[] | null, scheme: ColorSch
   };
   const makeReadable = (color: Colord, min = MIN_TEXT_CONTRAST): Colord =>
     raiseContrast(color, Object.values(surfaces), scheme, min);
-  // The margin keeps accent text readable on `accentSoft` too.
-  const accent = makeReadable(source, MIN_TEXT_CONTRAST + 1);
+  // Compared after adjustment, because a darkened yellow is brown while a darkened red stays red.
+  const accent = findMostColorful(
+    paletteColors.map((color) => makeReadable(color, MIN_ACCENT_CONTRAST)),
+  );
 
   return {
     ...base,
