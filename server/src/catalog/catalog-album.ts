@@ -8,7 +8,8 @@ export interface CatalogTrack {
   artist: string;
   durationMs: number;
   isrc: string | null;
-  recordingId: number;
+  /** Null on an enrolled album's track that is not learned yet; `durationMs` is then 0 if unknown. */
+  recordingId: number | null;
 }
 
 export interface CatalogAlbum {

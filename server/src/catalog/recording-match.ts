@@ -53,7 +53,9 @@ export async function findRecordingMatch(
   if (!album) return null;
 
   const [track] = recordingIds.flatMap((recordingId) =>
-    album.tracks.filter((candidate) => candidate.recordingId === recordingId),
+    album.tracks
+      .filter((candidate) => candidate.recordingId === recordingId)
+      .map((candidate) => ({ ...candidate, recordingId })),
   );
   return {
     recordingId: track.recordingId,

@@ -33,7 +33,8 @@ export interface CatalogTracksTable {
   artist: string;
   duration_ms: number;
   isrc: string | null;
-  recording_id: number;
+  /** Null on an enrolled album's track that is not learned yet; `duration_ms` is then 0 if unknown. */
+  recording_id: number | null;
 }
 
 /** The audio file that an imported track came from. */

@@ -27,9 +27,8 @@ function formatProgress(
   elapsedMs: number,
 ): string {
   if (totalCount === 0) return PHASE_LABELS[phase];
-  const line = `${PHASE_LABELS[phase]}: ${doneCount}/${totalCount}`;
-  if (doneCount === 0 || doneCount === totalCount) return line;
-  return `${line}, about ${formatDuration((elapsedMs / doneCount) * (totalCount - doneCount))} left`;
+  const percentage = Math.floor((100 * doneCount) / totalCount);
+  return `${PHASE_LABELS[phase]}: ${doneCount}/${totalCount} (${percentage}%), ${formatDuration(elapsedMs)} elapsed`;
 }
 
 /** Prints progress on one line in a terminal, and as a line every few seconds in a log. */
@@ -38,7 +37,6 @@ export function createConsoleReporter(
   output: NodeJS.WriteStream,
 ): ConsoleReporter {
   const startedAt = Date.now();
-  let phaseStartedAt = startedAt;
   let printedAt = 0;
 
   function printLine(line: string): void {
@@ -48,13 +46,12 @@ export function createConsoleReporter(
   return {
     onProgress(progress) {
       const now = Date.now();
-      if (progress.doneCount === 0) phaseStartedAt = now;
       const isBoundary = progress.doneCount === 0 || progress.doneCount === progress.totalCount;
       const intervalMs = output.isTTY ? TERMINAL_INTERVAL_MS : LOG_INTERVAL_MS;
       if (!isBoundary && now - printedAt < intervalMs) return;
 
       printedAt = now;
-      const line = formatProgress(progress, now - phaseStartedAt);
+      const line = formatProgress(progress, now - startedAt);
       output.write(output.isTTY ? `${CLEAR_LINE}${line}` : `${line}\n`);
     },
 

@@ -23,6 +23,8 @@ export interface AlbumImporter {
   limitWrites: LimitFunction;
   /** The content hashes of all files in this run. */
   contentHashes: Set<string>;
+  /** Called when a file's fingerprint is ready or has failed, ahead of the save of its batch. */
+  onFileRead(): void;
   onFileDone(outcome: FileOutcome): void;
 }
 
@@ -42,11 +44,10 @@ async function decodeTracks(
   storedTracks: StoredTrack[],
 ): Promise<DecodedTrack[]> {
   const decodedTracks = tracks.map(async (track): Promise<DecodedTrack[]> => {
-    if (findStoredFile(storedTracks, track)?.fingerprintVersion === FINGERPRINT_VERSION) {
-      return [{ track, audio: null }];
-    }
+    const isStored =
+      findStoredFile(storedTracks, track)?.fingerprintVersion === FINGERPRINT_VERSION;
     try {
-      return [{ track, audio: await importer.pool.run(track.file) }];
+      return [{ track, audio: isStored ? null : await importer.pool.run(track.file) }];
     } catch (error) {
       importer.onFileDone({
         status: 'skipped',
@@ -54,6 +55,8 @@ async function decodeTracks(
         reason: describeError(error),
       });
       return [];
+    } finally {
+      importer.onFileRead();
     }
   });
   return (await Promise.all(decodedTracks)).flat();

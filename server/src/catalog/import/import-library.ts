@@ -104,16 +104,22 @@ async function importAlbums(
   const contentHashes = new Set(
     albums.flatMap(({ tracks }) => tracks.map(({ file }) => file.contentHash)),
   );
-  const countFile = startPhase(run, 'fingerprinting', contentHashes.size);
+  const onFileRead = startPhase(run, 'fingerprinting', contentHashes.size);
 
   function onFileDone(outcome: FileOutcome): void {
     if (outcome.status === 'skipped') skipFile(run, outcome);
     else run.report.trackCounts[outcome.status] += 1;
-    countFile();
   }
 
   const pool = createFingerprintPool(threadCount);
-  const importer: AlbumImporter = { db, pool, limitWrites: pLimit(1), contentHashes, onFileDone };
+  const importer: AlbumImporter = {
+    db,
+    pool,
+    limitWrites: pLimit(1),
+    contentHashes,
+    onFileRead,
+    onFileDone,
+  };
   try {
     return await pMap(
       albums,

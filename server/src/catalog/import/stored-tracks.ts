@@ -1,3 +1,4 @@
+import type { NotNull } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { PlannedAlbum } from './plan-albums.ts';
 import type { PlannedTrack } from './plan-track.ts';
@@ -54,6 +55,7 @@ export function loadStoredTracks(db: Database, album: PlannedAlbum): Promise<Sto
       'file.track_key as key',
     ])
     .where('album.id', 'in', albumIds)
+    .$narrowType<{ recordingId: NotNull }>()
     .execute();
 }
 

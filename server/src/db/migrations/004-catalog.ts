@@ -34,7 +34,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       artist text not null,
       duration_ms integer not null,
       isrc text,
-      recording_id integer not null references recordings on delete cascade
+      recording_id integer references recordings on delete cascade
     );
     create index on catalog_tracks (album_id, position);
     create index on catalog_tracks (recording_id);
