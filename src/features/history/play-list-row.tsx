@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, ROW_ARTWORK_SIZE, SPACE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-import { joinDetails } from '@/lib/format';
 
 import type { Play } from './play';
 
@@ -78,7 +77,7 @@ export function PlayListRow(props: PlayListRowProps): ReactElement {
             style={[styles.content, hasDeleteButton && styles.contentBeforeButton]}
           >
             <Artwork artUrl={play.artUrl} size={ROW_ARTWORK_SIZE} />
-            <YStack flex={1} gap="$xxs">
+            <YStack flex={1}>
               <XStack alignItems="center" gap="$sm">
                 <Text variant="row" numberOfLines={1} style={styles.title}>
                   {play.trackTitle}
@@ -87,8 +86,11 @@ export function PlayListRow(props: PlayListRowProps): ReactElement {
                   {time}
                 </Text>
               </XStack>
-              <Text variant="caption" tone="secondaryText" numberOfLines={2}>
-                {joinDetails([play.artist, play.albumTitle])}
+              <Text variant="caption" numberOfLines={1}>
+                {play.artist}
+              </Text>
+              <Text variant="caption" tone="secondaryText" numberOfLines={1}>
+                {play.albumTitle}
               </Text>
             </YStack>
           </Touchable>
