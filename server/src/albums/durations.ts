@@ -28,7 +28,8 @@ function applyIndexedDurations({ tracks, catalogAlbums, sourceId }: ResolvedAlbu
     const matches = matchesByAlbum.flatMap((albumMatches) => albumMatches[index] ?? []);
     return {
       ...track,
-      durationMs: matches[0]?.durationMs ?? track.durationMs,
+      durationMs:
+        matches.find((match) => match.durationMs !== null)?.durationMs ?? track.durationMs,
       isrc: matches.find((match) => match.isrc)?.isrc ?? null,
     };
   });

@@ -172,6 +172,14 @@ describe('durations', () => {
     ]);
   });
 
+  it("uses the catalog's duration for a track that an enrollment has not measured", async () => {
+    const { client, db } = await startServerForTest({ releases: [createRelease()] });
+    const ownerId = await ensureOwnerId(db, client.installHash);
+    await indexAlbum(db, { ownerId, discogsReleaseId: 10 }, [{ title: 'Song A1', durationMs: 0 }]);
+    await indexAlbum(db, { discogsReleaseId: 10 }, INDEXED_TRACKS);
+    expect(getDurations(await client.get('/albums/release-10'))[0]).toBe(181_500);
+  });
+
   it("shows an enrollment's measured durations to its owner only", async () => {
     const { client, createClient, db } = await startServerForTest({ releases: [createRelease()] });
     const ownerId = await ensureOwnerId(db, client.installHash);

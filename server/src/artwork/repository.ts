@@ -27,6 +27,11 @@ export function getArtworkPath(id: string | null | undefined, size: ArtworkSize)
   return id ? `/artwork/${id}/${size}` : null;
 }
 
+/** The inverse of `getArtworkPath`. */
+export function getArtworkIdFromPath(path: string | null): string | null {
+  return /^\/artwork\/([0-9a-f-]{36})\//.exec(path ?? '')?.[1] ?? null;
+}
+
 /** Stores `bytes` in both sizes. Throws `InvalidImageError` when they are not an image. */
 export async function saveArtwork(
   db: Database,
