@@ -29,3 +29,11 @@ export function computeContrasts(magnitudes: Float32Array): Float32Array {
   }
   return contrasts;
 }
+
+/** Returns the mean product of two results of `computeContrasts`. */
+export function computeMeanProduct(first: Float32Array, second: Float32Array): number {
+  const endBin = MAX_PITCH_BIN;
+  let sum = 0;
+  for (let bin = MIN_PITCH_BIN; bin < endBin; bin++) sum += first[bin] * second[bin];
+  return sum / (endBin - MIN_PITCH_BIN);
+}

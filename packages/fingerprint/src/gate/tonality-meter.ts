@@ -1,4 +1,4 @@
-import { MAX_PITCH_BIN, MIN_PITCH_BIN } from './contrast.ts';
+import { computeMeanProduct } from './contrast.ts';
 import { createSlidingMean } from './sliding-mean.ts';
 import { convertMsToSteps } from './steps.ts';
 
@@ -16,13 +16,6 @@ export interface TonalityMeter {
 
 const LAG_STEP_COUNT = convertMsToSteps(320);
 const WINDOW_STEP_COUNT = convertMsToSteps(2700);
-
-function computeMeanProduct(first: Float32Array, second: Float32Array): number {
-  const endBin = MAX_PITCH_BIN;
-  let sum = 0;
-  for (let bin = MIN_PITCH_BIN; bin < endBin; bin++) sum += first[bin] * second[bin];
-  return sum / (endBin - MIN_PITCH_BIN);
-}
 
 export function createTonalityMeter(): TonalityMeter {
   const persistenceMean = createSlidingMean(WINDOW_STEP_COUNT);
