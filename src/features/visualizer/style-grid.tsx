@@ -90,7 +90,7 @@ export function StyleGrid({ isVisible }: { isVisible: boolean }): ReactElement {
         <Notice
           icon="warning-outline"
           title="The visualizer can’t start"
-          message="It needs graphics acceleration. Until then, the TV shows the album’s colours."
+          message="Check your connection and that graphics acceleration is on. Meanwhile you’ll see the album’s colours."
           isError
         >
           <Button label="Try again" variant="secondary" onPress={() => void previews.refetch()} />

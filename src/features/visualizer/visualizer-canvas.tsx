@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -9,6 +9,9 @@ import { getFallbackGradient } from './rendering/palette';
 import { useIsAppVisible } from './use-is-app-visible';
 import { useShaderColors } from './use-shader-colors';
 import { VisualizerSurface } from './visualizer-surface';
+
+/** A TV has no button to retry with, and a failed download or a GPU reset is temporary. */
+const RETRY_DELAY_MS = 10_000;
 
 /**
  * Fills its parent with the selected style in the playing album's colours. It needs no router, so
@@ -20,6 +23,12 @@ export function VisualizerCanvas({ isPaused = false }: { isPaused?: boolean }): 
   const isMotionReduced = useReducedMotion();
   const isAppVisible = useIsAppVisible();
   const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    if (!hasFailed) return;
+    const timer = setTimeout(() => setHasFailed(false), RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasFailed]);
 
   function handleError(message: string): void {
     console.warn(`The visualizer stopped drawing: ${message}`);

@@ -156,3 +156,13 @@ export function advanceMotion(
   );
   return step;
 }
+
+/** Moves the envelopes straight to `snapshot`, so that the first frame does not start from zero. */
+export function settleMotion(motion: Motion, snapshot: AudioSnapshot): void {
+  'worklet';
+  const { levels, spectrum, waveform } = snapshot.isAudible ? snapshot : getDriftAudio(motion.time);
+  const levelTargets = BANDS.map((band) => levels[band]);
+  followTargets(motion.levels, levelTargets, LEVEL_RESPONSE, Infinity);
+  followTargets(motion.spectrum, spectrum, LEVEL_RESPONSE, Infinity);
+  followTargets(motion.waveform, waveform, LEVEL_RESPONSE, Infinity);
+}

@@ -10,14 +10,12 @@ import {
 } from './audio-texture';
 import type { Graphics, Size } from './graphics';
 import { AUDIO_TEXTURE, deleteLayer, drawLayer, type Layer } from './layer';
-import { advanceMotion, createMotion } from './motion';
+import { advanceMotion, createMotion, settleMotion } from './motion';
 
 export const STYLE_FADE_MS = 800;
 
 /** A longer gap between frames slows the animation and does not make it jump. */
 const MAX_STEP_MS = 100;
-/** The first frame settles the envelopes for this long, so that it does not start from silence. */
-const SETTLING_MS = 1000;
 
 /** What to draw. It changes on user actions and album changes only. */
 export interface Scene {
@@ -28,7 +26,7 @@ export interface Scene {
 }
 
 export interface Renderer {
-  /** Advances the animation by `elapsedMs` and writes the next frame's row of audio history. */
+  /** Advances the animation and the cross-fades by `elapsedMs`. */
   advance(scene: Scene, audio: AudioSnapshot, elapsedMs: number): void;
   /** Draws the current moment into `FRAME_TEXTURE`. */
   drawFrame(size: Size): void;
@@ -78,7 +76,7 @@ export function createRenderer(
 
   return {
     advance(scene, audio, elapsedMs) {
-      if (audioTexture.lastRow === null) advanceMotion(motion, audio, SETTLING_MS, false);
+      if (audioTexture.lastRow === null) settleMotion(motion, audio);
       const stepMs = Math.min(elapsedMs, MAX_STEP_MS);
       selectStyle(scene.style);
       advanceFades(scene.colors, stepMs);

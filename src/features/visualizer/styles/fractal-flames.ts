@@ -20,7 +20,8 @@ const float MAX_JACOBIAN = 30;
 const float SYMMETRY = 5;
 
 float3 readDensity(float2 point) {
-  float2 coordinate = 0.5 + 0.5 * point * inversesqrt(point * point + DOMAIN_RADIUS * DOMAIN_RADIUS);
+  float2 coordinate =
+    0.5 + 0.5 * point * inversesqrt(point * point + DOMAIN_RADIUS * DOMAIN_RADIUS);
   return (exp2(LOG_RANGE * float3(state.eval(coordinate).rgb)) - 1) / DENSITY_GAIN;
 }
 
@@ -47,7 +48,8 @@ float3 gatherJulia(float2 point) {
   float radius = length(point) / scale + 1e-4;
   float sourceRadius = pow(radius, exponent);
   float angle = SYMMETRY * atan(point.y, point.x) + 0.1 * midPhase;
-  float2 source = sourceRadius * float2(cos(angle), sin(angle)) - float2(drift(0.42, 0.72, 0.06), 0);
+  float2 source =
+    sourceRadius * float2(cos(angle), sin(angle)) - float2(drift(0.42, 0.72, 0.06), 0);
   float jacobian = exponent * pow(sourceRadius / (radius * scale), 2);
   return blendColor(readDensity(source), float3(0, 1, 0), 0.55) * min(jacobian, MAX_JACOBIAN);
 }

@@ -3,7 +3,7 @@ import type { StyleProgram } from './style-program';
 
 /**
  * Ray-marches an endless vault, made by alternating box folds and sphere inversions.
- * Bass widens the lens and drives the light down the vault, mids reshape it, treble lights its veins.
+ * Bass widens the lens and drives the light down the vault, mids reshape it, treble lights its edges.
  */
 const displayShader = `${SHADER_PRELUDE}
 const int MARCH_STEP_COUNT = 72;
@@ -60,7 +60,8 @@ half4 main(float2 pixel) {
   float3 point = origin + depth * ray;
   float3 normal = getNormal(point, inversionRadius, hit.x, 2 * pixelAngle * depth);
   float occlusion = pow(saturate(1.6 * hit.y), 1.2) * exp(-0.02 * stepCount);
-  float3 albedo = getGradientColor(0.5 + 0.5 * sin(6 * hit.y + 4 * hit.z + 0.5 * point.z * PI + 1.5 * (point.x + point.y)));
+  float3 albedo = getGradientColor(0.5 +
+    0.5 * sin(6 * hit.y + 4 * hit.z + 0.5 * point.z * PI + 1.5 * (point.x + point.y)));
 
   float3 toLight = float3(0, 0, origin.z + 1.2) - point;
   float lightFalloff = (5 + 1.5 * pulse) / (1 + dot(toLight, toLight));
@@ -74,8 +75,8 @@ half4 main(float2 pixel) {
   );
 
   float wave = getCrest(PI * point.z - 2 * bassPhase, 8);
-  float veins = exp(-90 * hit.z);
-  light += trebleColor * veins * (0.05 + 0.9 * treble) * (0.25 + 1.5 * wave);
+  float edges = exp(-45 * hit.z) + 0.8 * occlusion * pow(saturate(1 - facing), 3);
+  light += trebleColor * edges * (0.05 + 0.7 * treble) * (0.35 + 1.5 * wave);
 
   float ahead = max(ray.z, 0);
   float glare = 4 / pow(1 + 420 * (1 - ahead), 1.8);

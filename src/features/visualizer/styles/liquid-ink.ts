@@ -74,7 +74,8 @@ half4 main(float2 pixel) {
   float3 dyes = float3(0);
   float visibility = 1;
   for (int index = 0; index < HISTORY_STEP_COUNT; index++) {
-    float4 poured = traceBack(point, time - float(index) * HISTORY_STEP_SECONDS, HISTORY_STEP_SECONDS);
+    float4 poured =
+      traceBack(point, time - float(index) * HISTORY_STEP_SECONDS, HISTORY_STEP_SECONDS);
     dyes += visibility * poured.rgb;
     visibility *= (1 - poured.a) * (1 - FADE_RATE * HISTORY_STEP_SECONDS);
   }
@@ -128,7 +129,8 @@ half4 main(float2 pixel) {
   float3 light = ink * (0.12 + 3 * thickness) * thickness * (0.25 + 1.15 * max(lighting, 0));
   light *= (1 - 0.6 * shadow) * (1 + 0.12 * pulse);
   float edge = smoothstep(0.7, 1, lighting);
-  light += shadowColor + mix(ink, highlightColor, 0.6) * edge * edge * thickness * (0.2 + 0.8 * treble);
+  light +=
+    shadowColor + mix(ink, highlightColor, 0.6) * edge * edge * thickness * (0.2 + 0.8 * treble);
   return finishColor(light, pixel);
 }
 `;

@@ -42,7 +42,8 @@ float3 drawParticle(float2 position, float column, float row, float depth) {
   float2 centre = float2(x, height - CAMERA_HEIGHT + 0.025 * (random.y - 0.5)) / depth;
   float sparkle = treble * getCrest(3 * treblePhase + 90 * random.y, 14) * step(0.55, random.z);
   float sharpRadius = (0.005 + 0.005 * random.z * random.z + 0.005 * sparkle) / depth;
-  float disc = drawDisc(distance(position, centre), sharpRadius, 0.026 * abs(1 / depth - 1 / FOCUS_DEPTH));
+  float disc =
+    drawDisc(distance(position, centre), sharpRadius, 0.026 * abs(1 / depth - 1 / FOCUS_DEPTH));
   float crest = 0.5 + 0.5 * height / getSwellHeight();
   float3 color = getGradientColor(crest + 0.3 * (random.x - 0.5));
   return disc * (color * (1.6 + 3.5 * crest * crest) + 5 * highlightColor * sparkle);
@@ -62,7 +63,8 @@ float3 drawRows(float2 position) {
     if (abs(above) > 0.12) continue;
     float row = mod(floor(advance) + float(index), 400);
     float column = floor(world.x / COLUMN_SPACING);
-    light += fade * (drawParticle(position, column, row, depth) + drawParticle(position, column + 1, row, depth));
+    light += fade *
+      (drawParticle(position, column, row, depth) + drawParticle(position, column + 1, row, depth));
   }
   return light;
 }
@@ -77,8 +79,10 @@ float3 drawDust(float2 position) {
     float3 random = getRandom(float2(cell.x + 37 * layer, mod(cell.y, 100)));
     float2 centre = 0.5 + 0.25 * sin(TAU * random.xy + 0.3 * time);
     float twinkle = 0.5 + 0.5 * sin(treblePhase + 40 * random.x);
-    float disc = drawDisc(distance(grid - cell, centre) / cellsPerUnit, 0.0022 + 0.002 * random.y * (1 - 0.3 * layer), 0.05 * exp(-1.5 * layer));
-    light += disc * step(0.55, random.z) * getGradientColor(random.x) * (0.4 + 2.5 * twinkle * (0.4 + treble)) / (1 + layer);
+    float disc = drawDisc(distance(grid - cell, centre) / cellsPerUnit, 0.0022 +
+      0.002 * random.y * (1 - 0.3 * layer), 0.05 * exp(-1.5 * layer));
+    light += disc * step(0.55, random.z) * getGradientColor(random.x) *
+      (0.4 + 2.5 * twinkle * (0.4 + treble)) / (1 + layer);
   }
   return light;
 }

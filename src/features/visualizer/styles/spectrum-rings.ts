@@ -23,22 +23,34 @@ float foldTurn(float turn, float count) {
   return abs(2 * fract(turn * count) - 1);
 }
 
-// 'polar' is the radius and the fraction of a turn. 'span' is a bar's base radius and full length.
-float3 drawBars(float2 polar, float2 span, float barCount, float lobeCount, float2 range, float3 color, float blur) {
-  float barTurn = (floor(polar.y * barCount) + 0.5) / barCount;
-  float level = readAudio(mix(range.x, range.y, foldTurn(barTurn, lobeCount)), 0).y;
-  float barLength = span.y * (1 - exp(-1.5 * level * sqrt(level)));
-  float along = polar.x - span.x;
-  float across = (polar.y - barTurn) * TAU * polar.x;
-  float halfWidth = 0.27 * TAU * span.x / barCount;
-  float edge = length(float2(across, along - clamp(along, 0, barLength))) - halfWidth;
-  float tip = saturate(along / (0.8 * span.y));
-  float3 bar = mix(1.1 * color, 2 * color + 0.8 * highlightColor, tip * tip);
+struct Ring {
+  float2 spectrumRange;
+  float3 color;
+  float baseRadius;
+  float maxBarLength;
+  float barCount;
+  float lobeCount;
+  float angle;
+};
 
-  float glowDistance = (along - 0.3 * span.y) / span.y;
-  float glow = 0.06 * (0.4 + energy) / (1 + 5 * glowDistance * glowDistance * (1 + glowDistance * glowDistance));
+// 'polar' is the radius and the fraction of a turn.
+float3 drawBars(Ring ring, float2 polar, float blur) {
+  float turn = polar.y + ring.angle / TAU;
+  float barTurn = (floor(turn * ring.barCount) + 0.5) / ring.barCount;
+  float column = mix(ring.spectrumRange.x, ring.spectrumRange.y, foldTurn(barTurn, ring.lobeCount));
+  float level = readAudio(column, 0).y;
+  float barLength = ring.maxBarLength * (1 - exp(-1.5 * level * sqrt(level)));
+  float along = polar.x - ring.baseRadius;
+  float across = (turn - barTurn) * TAU * polar.x;
+  float halfWidth = 0.27 * TAU * ring.baseRadius / ring.barCount;
+  float edge = length(float2(across, along - clamp(along, 0, barLength))) - halfWidth;
+  float tip = saturate(along / (0.8 * ring.maxBarLength));
+  float3 bar = mix(1.1 * ring.color, 2 * ring.color + 0.8 * highlightColor, tip * tip);
+
+  float glowSpread = pow(abs(along / ring.maxBarLength - 0.3), 2);
+  float glow = 0.06 * (0.4 + energy) / (1 + 5 * glowSpread * (1 + glowSpread));
   float rim = fadeOut(0, 0.0015 + blur, abs(along + halfWidth + 0.014));
-  return bar * fadeOut(-blur, blur, edge) + color * (glow + 0.5 * rim);
+  return bar * fadeOut(-blur, blur, edge) + ring.color * (glow + 0.5 * rim);
 }
 
 float3 drawHistory(float2 polar, float blur) {
@@ -71,14 +83,18 @@ half4 main(float2 pixel) {
   float3 light = shadowColor + 0.07 * bassColor * exp(-dot(fromFirst, fromFirst)) +
     0.04 * midColor * exp(-dot(fromSecond, fromSecond));
 
-  light += drawBars(float2(radius, turn + 0.1 * bassPhase / TAU), float2(0.2 + 0.02 * bass, 0.17), 36, 2, BASS_RANGE, bassColor, blur);
-  light += drawBars(float2(radius, turn - 0.07 * midPhase / TAU), float2(0.43 + 0.01 * mid, 0.22), 96, 3, MID_RANGE, midColor, blur);
-  light += drawBars(float2(radius, turn + 0.05 * treblePhase / TAU), float2(0.69 + 0.01 * treble, 0.2), 192, 6, TREBLE_RANGE, trebleColor, blur);
-  light += drawHistory(float2(radius, turn), blur);
+  Ring bassRing = Ring(BASS_RANGE, bassColor, 0.19 + 0.03 * bass, 0.17, 36, 2, 0.1 * bassPhase);
+  Ring midRing = Ring(MID_RANGE, midColor, 0.42 + 0.02 * mid, 0.21, 96, 3, -0.07 * midPhase);
+  Ring trebleRing =
+    Ring(TREBLE_RANGE, trebleColor, 0.685 + 0.015 * treble, 0.19, 192, 6, 0.05 * treblePhase);
+  float2 polar = float2(radius, turn);
+  light += drawBars(bassRing, polar, blur) + drawBars(midRing, polar, blur) +
+    drawBars(trebleRing, polar, blur) + drawHistory(polar, blur);
 
   float coreRadius = 0.055 + 0.04 * bass;
   light += bassColor * 0.5 * exp(-14 * radius);
-  light += mix(bassColor, highlightColor, 0.6) * 2 * fadeOut(0.003 - blur, 0.003 + blur, abs(radius - coreRadius));
+  float core = fadeOut(0.003 - blur, 0.003 + blur, abs(radius - coreRadius));
+  light += 2 * core * mix(bassColor, highlightColor, 0.6);
   return finishColor(light, pixel);
 }
 `;

@@ -8,7 +8,8 @@ export interface Simulation {
   warmUpStepCount: number;
   /** False gives the state the frame's aspect ratio. */
   isSquare: boolean;
-  /** Whether `stepShader` samples `state` with a Catmull-Rom filter, which blurs less than a linear one. */
+  /** Whether `stepShader` samples `state` with a Catmull-Rom filter,
+    which blurs less than a linear one. */
   isCubic: boolean;
 }
 

@@ -22,11 +22,13 @@ float2 readWaveform(float position, float age) {
   float next = readAudio((centre + 1) / POINT_COUNT, age).x;
   float slope = 0.5 * (next - previous);
   float curvature = previous - 2 * current + next;
-  return float2(current + offset * slope + 0.5 * curvature * (offset * offset + 0.25), slope + curvature * offset);
+  return float2(current + offset * slope + 0.5 * curvature * (offset * offset + 0.25), slope +
+    curvature * offset);
 }
 
 float2 getBend(float depth) {
-  return 0.06 * depth * depth * float2(sin(0.31 * travel + 0.35 * depth), 0.7 * cos(0.23 * travel + 0.3 * depth));
+  return 0.06 * depth * depth *
+    float2(sin(0.31 * travel + 0.35 * depth), 0.7 * cos(0.23 * travel + 0.3 * depth));
 }
 
 float3 drawRing(float2 position, float age) {
@@ -51,11 +53,14 @@ float3 drawRing(float2 position, float age) {
   float blurredWidth = length(float2(width, 0.8 * depth / getPixelScale()));
   float core = exp(-pow(distanceToLine / blurredWidth, 2)) * width / blurredWidth;
   float halo = 0.14 * exp(-70 * distanceToLine) + 0.012 * fadeOut(0, 0.3, abs(radius - baseRadius));
-  float spark = treble * getCrest(3 * angle + 2 * treblePhase + row * TAU * 5 / AUDIO_ROW_COUNT, 24);
+  float spark =
+    treble * getCrest(3 * angle + 2 * treblePhase + row * TAU * 5 / AUDIO_ROW_COUNT, 24);
 
-  float3 color = getGradientColor(0.5 + 0.5 * sin(row * TAU * 2 / AUDIO_ROW_COUNT + 0.9 * sin(angle)));
+  float3 color =
+    getGradientColor(0.5 + 0.5 * sin(row * TAU * 2 / AUDIO_ROW_COUNT + 0.9 * sin(angle)));
   float fade = smoothstep(0, 0.7, progress) * fadeOut(0.93, 1, progress);
-  return fade * (color * (3.4 * core + halo * (1 + 2 * spark)) + highlightColor * core * (0.15 + 4 * spark));
+  return fade *
+    (color * (3.4 * core + halo * (1 + 2 * spark)) + highlightColor * core * (0.15 + 4 * spark));
 }
 
 half4 main(float2 pixel) {
@@ -63,7 +68,8 @@ half4 main(float2 pixel) {
   float farDepth = NEAR_DEPTH + float(RING_COUNT) * RING_SPACING;
   float distanceToEnd = distance(position, getBend(farDepth) / farDepth);
   float3 light = shadowColor + (0.5 + 0.5 * energy) *
-    (0.25 * bassColor * exp(-5 * distanceToEnd) + 3 * mix(trebleColor, highlightColor, 0.5) * exp(-34 * distanceToEnd));
+    (0.25 * bassColor * exp(-5 * distanceToEnd) +
+      3 * mix(trebleColor, highlightColor, 0.5) * exp(-34 * distanceToEnd));
   for (int age = 0; age < RING_COUNT; age++) light += drawRing(position, float(age));
   return finishColor(light, pixel);
 }
