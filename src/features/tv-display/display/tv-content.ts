@@ -33,7 +33,8 @@ function getSongTracks({ album, side }: NowPlaying, mode: ListeningMode): Track[
 /** The song while one plays. Otherwise the session's state, with the next side when there is one. */
 export function selectTvContent(nowPlaying: NowPlaying, mode: ListeningMode): TvContent {
   const { status, song, album, track, nextSide, isAwaitingFlip } = nowPlaying;
-  if (song !== null && status !== 'sideEnded' && !isAwaitingFlip) {
+  const isBetweenSides = status === 'sideEnded' || (isAwaitingFlip && status !== 'playing');
+  if (song !== null && !isBetweenSides) {
     return {
       location: getSongLocation(nowPlaying, mode),
       title: song.title,

@@ -8,10 +8,11 @@ import { useLinerNotes } from '@/features/liner-notes/use-liner-notes';
 import { FadeInView } from './fade-in-view';
 import { useTvMetrics } from './tv-metrics';
 import { TvText } from './tv-text';
-import { TV_COLORS } from './tv-theme';
+import { TV_COLORS, TV_TEXT_VARIANTS } from './tv-theme';
 
 const PAGE_DURATION_MS = 7000;
 const PAGE_SIZE = 2;
+const ROLE_LINE_COUNT = 2;
 
 interface TvCreditsProps {
   album: AlbumReference;
@@ -29,7 +30,7 @@ export function TvCredits({ album, trackPosition }: TvCreditsProps): ReactElemen
   }, []);
 
   if (result.status !== 'loaded') return null;
-  // The short forms, because each person gets one line.
+  // The short forms, because each person gets half the column.
   const trackCredits = getTrackCredits(result.notes.credits, trackPosition).map((credit) => ({
     ...credit,
     creditedAs: null,
@@ -38,6 +39,8 @@ export function TvCredits({ album, trackPosition }: TvCreditsProps): ReactElemen
   const credits = createCreditLines(trackCredits, { hasTrackLabels: false });
   if (credits.length === 0) return null;
   const startIndex = (turnCount % Math.ceil(credits.length / PAGE_SIZE)) * PAGE_SIZE;
+  // Fixed, so that the column does not move when the page turns.
+  const rolesHeight = ROLE_LINE_COUNT * TV_TEXT_VARIANTS.caption.lineHeight * unit;
 
   return (
     <View
@@ -52,7 +55,12 @@ export function TvCredits({ album, trackPosition }: TvCreditsProps): ReactElemen
         {credits.slice(startIndex, startIndex + PAGE_SIZE).map(({ name, roles }) => (
           <View key={name} style={styles.credit}>
             <TvText variant="strongBody">{name}</TvText>
-            <TvText variant="caption" tone="secondaryText">
+            <TvText
+              variant="caption"
+              tone="secondaryText"
+              numberOfLines={ROLE_LINE_COUNT}
+              style={{ height: rolesHeight }}
+            >
               {roles}
             </TvText>
           </View>

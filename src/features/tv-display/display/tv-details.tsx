@@ -23,6 +23,7 @@ export function TvDetails(): ReactElement {
     mode,
   );
   const { song } = nowPlaying;
+  const titleVariant = getTitleVariant(title);
 
   return (
     <View style={[styles.column, { gap: 2.2 * unit }]}>
@@ -33,11 +34,15 @@ export function TvDetails(): ReactElement {
         </TvText>
       </View>
       <FadeInView key={title} style={{ gap: 0.5 * unit }}>
-        <TvText role="heading" variant={getTitleVariant(title)} numberOfLines={2}>
+        <TvText
+          role="heading"
+          variant={titleVariant}
+          numberOfLines={titleVariant === 'hero' ? 2 : 3}
+        >
           {title}
         </TvText>
         {artist !== '' && (
-          <TvText variant="headline" tone="accent">
+          <TvText variant="headline" tone="accent" numberOfLines={2}>
             {artist}
           </TvText>
         )}

@@ -28,7 +28,7 @@ export const TV_FADE_MS = 600;
 
 const MAX_TITLE_LENGTHS = { hero: 15, title: 36 };
 
-/** Long titles step down in size, so that two lines hold them. */
+/** Long titles step down in size, so that they leave room for the track list. */
 export function getTitleVariant(title: string): TvTextVariant {
   if (title.length <= MAX_TITLE_LENGTHS.hero) return 'hero';
   return title.length <= MAX_TITLE_LENGTHS.title ? 'title' : 'compactTitle';
