@@ -3,6 +3,9 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
+const includeMtsFiles = (config) =>
+  config.files?.includes('**/*.ts') ? { ...config, files: [...config.files, '**/*.mts'] } : config;
+
 module.exports = defineConfig([
   globalIgnores([
     'server/',
@@ -12,7 +15,7 @@ module.exports = defineConfig([
     'android/',
     'src/lib/api/schema.d.ts',
   ]),
-  expoConfig,
+  expoConfig.map(includeMtsFiles),
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,mts,tsx}'],
