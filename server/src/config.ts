@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 const BYTES_PER_MB = 1_000_000;
+const MS_PER_HOUR = 3_600_000;
 
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 const positiveInteger = z.coerce.number().int().positive();
@@ -24,6 +25,9 @@ const environmentSchema = z.object({
   SYNC_GROUP_LIMIT_MB: positiveInteger.default(100),
   SYNC_DAILY_LIMIT_MB_PER_IP: positiveInteger.default(250),
   SYNC_TOTAL_LIMIT_MB: positiveInteger.default(20_000),
+  ENROLLMENT_LIMIT_HOURS: positiveInteger.default(3000),
+  ENROLLMENT_DAILY_LIMIT_HOURS_PER_IP: positiveInteger.default(240),
+  ENROLLMENT_TOTAL_LIMIT_HOURS: positiveInteger.default(50_000),
   DISCOGS_TOKEN: z.string().optional(),
   DISCOGS_BASE_URL: httpUrl.default('https://api.discogs.com'),
   OPERATOR_CONTACT: z.string().optional(),
@@ -47,6 +51,10 @@ export interface Config {
   syncDailyLimitBytesPerIp: number;
   /** The size on disk of the sync records of all groups. */
   syncTotalLimitBytes: number;
+  /** Playing time of the learned tracks of one sync group. */
+  enrollmentLimitMs: number;
+  enrollmentDailyLimitMsPerIp: number;
+  enrollmentTotalLimitMs: number;
   discogsToken: string | null;
   discogsBaseUrl: string;
   operatorContact: string | null;
@@ -79,6 +87,9 @@ export function loadConfig(environment: Record<string, string | undefined>): Con
     syncGroupLimitBytes: values.SYNC_GROUP_LIMIT_MB * BYTES_PER_MB,
     syncDailyLimitBytesPerIp: values.SYNC_DAILY_LIMIT_MB_PER_IP * BYTES_PER_MB,
     syncTotalLimitBytes: values.SYNC_TOTAL_LIMIT_MB * BYTES_PER_MB,
+    enrollmentLimitMs: values.ENROLLMENT_LIMIT_HOURS * MS_PER_HOUR,
+    enrollmentDailyLimitMsPerIp: values.ENROLLMENT_DAILY_LIMIT_HOURS_PER_IP * MS_PER_HOUR,
+    enrollmentTotalLimitMs: values.ENROLLMENT_TOTAL_LIMIT_HOURS * MS_PER_HOUR,
     discogsToken: values.DISCOGS_TOKEN ?? null,
     discogsBaseUrl: values.DISCOGS_BASE_URL,
     operatorContact: values.OPERATOR_CONTACT ?? null,

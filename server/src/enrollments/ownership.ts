@@ -1,6 +1,30 @@
 import type { Database } from '../db/database.ts';
 import { removeRecordings, transferRecordings } from '../recognition/index.ts';
+import {
+  listEnrollments,
+  removeEnrollment,
+  updateTrack,
+  type StoredEnrollment,
+} from './repository.ts';
 
+/** Gives `kept` the tracks that only `duplicate` has learned, and deletes `duplicate`. */
+async function mergeEnrollments(
+  trx: Database,
+  kept: StoredEnrollment,
+  duplicate: StoredEnrollment,
+): Promise<void> {
+  const missingPositions = kept.tracks
+    .filter(({ recordingId }) => recordingId === null)
+    .map(({ position }) => position);
+  const movedTracks = duplicate.tracks.filter(({ position }) =>
+    missingPositions.includes(position),
+  );
+  for (const track of movedTracks) await updateTrack(trx, kept.id, track);
+  const unusedTracks = duplicate.tracks.filter((track) => !movedTracks.includes(track));
+  await removeEnrollment(trx, { id: duplicate.id, tracks: unusedTracks });
+}
+
+/** Moves all enrollments to another owner. Two of one pressing merge, and the newer one wins. */
 export async function transferEnrollments(
   trx: Database,
   fromOwnerId: string,
@@ -12,6 +36,13 @@ export async function transferEnrollments(
     .where('owner_id', '=', fromOwnerId)
     .execute();
   await transferRecordings(trx, fromOwnerId, toOwnerId);
+
+  const newestByPressing = new Map<string, StoredEnrollment>();
+  for (const enrollment of await listEnrollments(trx, toOwnerId)) {
+    const newest = newestByPressing.get(enrollment.pressingId);
+    if (newest) await mergeEnrollments(trx, newest, enrollment);
+    else newestByPressing.set(enrollment.pressingId, enrollment);
+  }
 }
 
 export async function deleteEnrollments(trx: Database, ownerId: string): Promise<void> {
