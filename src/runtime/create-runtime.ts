@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { createAlbumLibrary, type AlbumLibrary } from '@/features/albums/create-album-library';
 import { createQuota, type Quota } from '@/features/billing/create-quota';
 import { createSubscription, type Subscription } from '@/features/billing/create-subscription';
+import { createEnrollment, type Enrollment } from '@/features/enrollment/create-enrollment';
 import { createHistory, type History } from '@/features/history/create-history';
 import {
   createLinerNotes,
@@ -40,6 +41,7 @@ export interface Runtime {
   albums: AlbumLibrary;
   history: History;
   listening: Listening;
+  enrollment: Enrollment;
   linerNotes: LinerNotesLibrary;
   sync: Sync;
   audioAnalysis: AudioAnalysis;
@@ -68,6 +70,15 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const history = createHistory({ historyStorage, storage, clock, createId: randomUUID });
   const listening = createListening({ services, settings, albums, quota, history });
   const { nowPlayingStore } = listening;
+  const enrollment = await createEnrollment({
+    api,
+    network,
+    queryClient,
+    storage,
+    settings,
+    listening,
+    createId: randomUUID,
+  });
   const linerNotes = await createLinerNotes({ api, clock, storage, queryClient, nowPlayingStore });
   const sync = await createSync({
     syncApi: createSyncApi(api),
@@ -93,13 +104,16 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     albums,
     history,
     listening,
+    enrollment,
     linerNotes,
     sync,
     audioAnalysis: createAudioAnalysis({ listening, settings, clock }),
     loops,
     tvDisplay: createTvDisplay({ externalDisplay, toasts }),
     stop() {
-      [sync, linerNotes, listening, history, subscription].forEach((feature) => feature.stop());
+      [sync, linerNotes, enrollment, listening, history, subscription].forEach((feature) =>
+        feature.stop(),
+      );
       queryClient.clear();
     },
   };

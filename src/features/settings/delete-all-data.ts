@@ -4,8 +4,10 @@ import { DEFAULT_PREFERENCES } from './settings-schema';
 
 /** The server's copy goes first: when that fails, the device is unchanged and the user can retry. */
 export async function deleteAllData(runtime: Runtime): Promise<void> {
-  await runtime.sync.deleteRemoteData();
+  await runtime.enrollment.uploads.runWhilePaused(runtime.sync.deleteRemoteData);
 
+  // Before the session ends, which would otherwise save the side that is being learned.
+  runtime.enrollment.deleteLocalData();
   runtime.listening.endSession();
   // Deleting data must not switch the microphone back on.
   runtime.settings.update({

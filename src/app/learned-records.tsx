@@ -1,0 +1,1 @@
+export { LearnedRecordsScreen as default } from '@/features/enrollment/learned-records-screen';

@@ -1,0 +1,153 @@
+import { YStack } from '@tamagui/stacks';
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ScreenScrollView } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import type { ApiSchemas } from '@/lib/api/api-types';
+import { ApiError, isOfflineError, requestData } from '@/lib/api/request-data';
+import { runWithTimeout } from '@/lib/api/run-with-timeout';
+import { useRuntime } from '@/runtime/runtime-context';
+
+import { ENROLLMENT_TIMEOUT_MS } from './enrollment-queries';
+import { UPLOAD_STATUS_TEXTS } from './learning-text';
+import {
+  EMPTY_FIELDS,
+  getSideLabel,
+  MAX_SIDE_COUNT,
+  MAX_TEXT_LENGTH,
+  parseTypedAlbum,
+  type TypedAlbumFields,
+} from './typed-album';
+
+const TRACKS_FIELD_HEIGHT = 136;
+
+function describeFailure(error: Error): string {
+  if (isOfflineError(error))
+    return 'You’re offline. What you typed is kept, so try again when you’re connected.';
+  if (error instanceof ApiError && error.status === 409) return UPLOAD_STATUS_TEXTS.storageFull;
+  return 'The album wasn’t saved. What you typed is kept, so try again in a moment.';
+}
+
+export function TypedAlbumForm(): ReactElement {
+  const router = useRouter();
+  const { services, enrollment } = useRuntime();
+  const fields = useStore(enrollment.preferencesStore, (state) => state.typedAlbumFields);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { album, errors } = parseTypedAlbum(fields);
+  const shownErrors = hasSubmitted ? errors : null;
+
+  const updateFields = (changes: Partial<TypedAlbumFields>): void =>
+    enrollment.preferencesStore.setState({ typedAlbumFields: { ...fields, ...changes } });
+
+  const creation = useMutation({
+    mutationFn: (body: ApiSchemas['TypedAlbum']) =>
+      runWithTimeout(ENROLLMENT_TIMEOUT_MS, (signal) =>
+        requestData(services.api.POST('/enrollments/albums', { body, signal })),
+      ),
+    onSuccess({ pressingId }) {
+      router.setParams({ albumId: pressingId });
+      updateFields(EMPTY_FIELDS);
+      setHasSubmitted(false);
+    },
+  });
+
+  function submit(): void {
+    setHasSubmitted(true);
+    if (album) creation.mutate(album);
+  }
+
+  const summary =
+    hasSubmitted && !album
+      ? 'Check the fields marked above.'
+      : creation.error && describeFailure(creation.error);
+  const nameProps = {
+    maxLength: MAX_TEXT_LENGTH,
+    autoCapitalize: 'words',
+    autoCorrect: false,
+  } as const;
+  return (
+    <ScreenScrollView>
+      <Text tone="secondaryText">
+        Copy the details from the sleeve. Only you and your linked devices see this album.
+      </Text>
+      <Card gap="$ms">
+        <TextField
+          {...nameProps}
+          label="Album title"
+          value={fields.title}
+          errorMessage={shownErrors?.title}
+          onChangeText={(title) => updateFields({ title })}
+        />
+        <TextField
+          {...nameProps}
+          label="Artist"
+          value={fields.artist}
+          errorMessage={shownErrors?.artist}
+          onChangeText={(artist) => updateFields({ artist })}
+        />
+        <TextField
+          label="Year (optional)"
+          inputMode="numeric"
+          maxLength={4}
+          value={fields.year}
+          errorMessage={shownErrors?.year}
+          onChangeText={(year) => updateFields({ year })}
+        />
+      </Card>
+      <Card gap="$ms">
+        <YStack gap="$xxs">
+          <Text variant="headline" role="heading">
+            Tracks
+          </Text>
+          <Text variant="caption" tone="secondaryText">
+            One on each line. Add its length if the sleeve has it, like “First Song 3:45”.
+          </Text>
+        </YStack>
+        {fields.sides.map((text, sideIndex) => (
+          <TextField
+            key={getSideLabel(sideIndex)}
+            label={`Side ${getSideLabel(sideIndex)}`}
+            multiline
+            autoCapitalize="words"
+            autoCorrect={false}
+            value={text}
+            errorMessage={shownErrors?.sides[sideIndex]}
+            onChangeText={(newText) =>
+              updateFields({
+                sides: fields.sides.map((other, index) => (index === sideIndex ? newText : other)),
+              })
+            }
+            style={styles.tracksField}
+          />
+        ))}
+        {fields.sides.length < MAX_SIDE_COUNT && (
+          <Button
+            label={`Add side ${getSideLabel(fields.sides.length)}`}
+            icon="add"
+            variant="plain"
+            onPress={() => updateFields({ sides: [...fields.sides, ''] })}
+          />
+        )}
+      </Card>
+      <YStack gap="$ms">
+        {summary && (
+          <Text tone="danger" role="alert" isCentered>
+            {summary}
+          </Text>
+        )}
+        <Button label="Continue" isLoading={creation.isPending} onPress={submit} />
+      </YStack>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tracksField: { minHeight: TRACKS_FIELD_HEIGHT, textAlignVertical: 'top' },
+});

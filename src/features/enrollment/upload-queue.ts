@@ -1,0 +1,161 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { z } from 'zod';
+import type { StoreApi } from 'zustand';
+
+import { createScheduler } from '@/features/sync/engine/scheduler';
+import type { ApiClient } from '@/lib/api/api-client';
+import type { ApiSchemas } from '@/lib/api/api-types';
+import { ApiError, requestData } from '@/lib/api/request-data';
+import { runWithTimeout } from '@/lib/api/run-with-timeout';
+import type { Network } from '@/lib/network';
+import {
+  openPersistedStore,
+  readStoredValue,
+  writeStoredValue,
+  type DeviceStorage,
+  type StoredFormat,
+} from '@/lib/persisted-store';
+
+import { refreshEnrollmentQueries } from './enrollment-queries';
+
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+const pendingUploadSchema = z.object({
+  id: z.string(),
+  pressingId: z.string(),
+  albumTitle: z.string(),
+  thumbnailUrl: z.string().nullable(),
+  sideLabel: z.string(),
+  trackCount: z.int(),
+  /** The first two are sent without the user; the others wait for `retryAll`. */
+  status: z.enum(['sending', 'retrying', 'storageFull', 'serverFull', 'rejected']),
+});
+
+export type PendingUpload = z.infer<typeof pendingUploadSchema>;
+type UploadTracks = ApiSchemas['SideUpload']['tracks'];
+
+export interface UploadQueue {
+  /** Oldest first. */
+  store: StoreApi<{ uploads: PendingUpload[] }>;
+  enqueue(upload: Omit<PendingUpload, 'status' | 'trackCount'>, tracks: UploadTracks): void;
+  retryAll(): void;
+  discard(isDiscarded: (upload: PendingUpload) => boolean): void;
+  /** Runs `task` once no upload is in flight, and starts none until it has ended. */
+  runWhilePaused(task: () => Promise<unknown>): Promise<void>;
+  stop(): void;
+}
+
+interface UploadQueueDependencies {
+  api: ApiClient;
+  network: Network;
+  queryClient: QueryClient;
+  storage: DeviceStorage;
+}
+
+/** Each side has a key of its own, because Android limits the size of one stored value. */
+function getTracksFormat(uploadId: string): StoredFormat<UploadTracks> {
+  const schema = z.array(z.object({ position: z.int(), reference: z.string() }));
+  return { key: `enrollment-upload.${uploadId}`, version: 1, schema };
+}
+
+function getFailureStatus(error: unknown): PendingUpload['status'] {
+  if (!(error instanceof ApiError) || error.status === null) return 'retrying';
+  if (error.code === 'enrollment_storage_full') return 'storageFull';
+  if (error.code === 'server_storage_full') return 'serverFull';
+  return error.status === 400 || error.status === 404 ? 'rejected' : 'retrying';
+}
+
+export function isSentAutomatically({ status }: PendingUpload): boolean {
+  return status === 'sending' || status === 'retrying';
+}
+
+export async function createUploadQueue(
+  dependencies: UploadQueueDependencies,
+): Promise<UploadQueue> {
+  const { api, network, queryClient, storage } = dependencies;
+  const store = await openPersistedStore(storage, {
+    key: 'enrollment-uploads',
+    version: 1,
+    schema: z.object({ uploads: z.array(pendingUploadSchema) }),
+    initialState: { uploads: [] },
+  });
+  // Also in memory, so that a side is uploaded even when the device's storage is full.
+  const tracksById = new Map<string, UploadTracks>();
+  const reportFailure = (error: unknown): void => storage.reportFault('writeFailed', error);
+  let isPaused = false;
+
+  function discard(isDiscarded: (upload: PendingUpload) => boolean): void {
+    const { uploads } = store.getState();
+    store.setState({ uploads: uploads.filter((upload) => !isDiscarded(upload)) });
+    for (const { id } of uploads.filter(isDiscarded)) {
+      tracksById.delete(id);
+      storage.keyValue.removeItem(getTracksFormat(id).key).catch(reportFailure);
+    }
+  }
+
+  function setStatus(id: string, status: PendingUpload['status']): void {
+    const { uploads } = store.getState();
+    store.setState({
+      uploads: uploads.map((upload) => (upload.id === id ? { ...upload, status } : upload)),
+    });
+  }
+
+  async function sendUpload({ id, pressingId }: PendingUpload): Promise<void> {
+    try {
+      const tracks = tracksById.get(id) ?? (await readStoredValue(storage, getTracksFormat(id)));
+      if (tracks === null) return setStatus(id, 'rejected');
+      await runWithTimeout(UPLOAD_TIMEOUT_MS, (signal) =>
+        requestData(api.POST('/enrollments', { body: { pressingId, tracks }, signal })),
+      );
+      discard((upload) => upload.id === id);
+      void refreshEnrollmentQueries(queryClient);
+    } catch (error) {
+      setStatus(id, getFailureStatus(error));
+    }
+  }
+
+  const scheduler = createScheduler(async (signal) => {
+    for (const upload of store.getState().uploads.filter(isSentAutomatically)) {
+      const isQueued = store.getState().uploads.some(({ id }) => id === upload.id);
+      if (isQueued && !isPaused && !signal.aborted) await sendUpload(upload);
+    }
+    return !store.getState().uploads.some(({ status }) => status === 'retrying');
+  });
+  const unsubscribe = network.subscribe((isOnline) => isOnline && scheduler.requestRound(0));
+  scheduler.start();
+
+  return {
+    store,
+    discard,
+    enqueue(details, tracks) {
+      const upload: PendingUpload = { ...details, trackCount: tracks.length, status: 'sending' };
+      discard(
+        (older) =>
+          older.pressingId === upload.pressingId &&
+          older.sideLabel === upload.sideLabel &&
+          older.trackCount <= upload.trackCount,
+      );
+      tracksById.set(upload.id, tracks);
+      writeStoredValue(storage, getTracksFormat(upload.id), tracks).catch(reportFailure);
+      store.setState({ uploads: [...store.getState().uploads, upload] });
+      scheduler.requestRound(0);
+    },
+    retryAll() {
+      store.getState().uploads.forEach(({ id }) => setStatus(id, 'sending'));
+      scheduler.requestRound(0);
+    },
+    async runWhilePaused(task) {
+      isPaused = true;
+      try {
+        await scheduler.runRoundNow();
+        await task();
+      } finally {
+        isPaused = false;
+      }
+    },
+    stop() {
+      unsubscribe();
+      scheduler.stop();
+    },
+  };
+}
