@@ -9,8 +9,8 @@ import type { Middleware } from 'openapi-fetch';
 import type { ApiSchemas, RecognitionMatch } from '@/lib/api/api-types';
 
 const PITCH_STEP_CENTS = 10;
-/** The share of a query's peaks that must fall on a reference's. Other tracks reach under half. */
-const MIN_SHARED_PEAK_RATIO = 0.12;
+/** The share of a reference's peaks that a query must hit. Another tune hits about 0.2. */
+const MIN_HIT_RATIO = 0.45;
 
 export type FixedMatch = Omit<RecognitionMatch, 'matchOffsetMs'>;
 
@@ -24,6 +24,12 @@ export interface StandInRecognizer {
 }
 
 type PeakTimesByPitch = Map<number, number[]>;
+
+interface Row {
+  timesByPitch: PeakTimesByPitch;
+  peaksPerFrame: number;
+  match: FixedMatch;
+}
 
 function indexPeaks({ peaks }: Fingerprint): PeakTimesByPitch {
   const timesByPitch: PeakTimesByPitch = new Map();
@@ -61,13 +67,19 @@ function createJsonResponse(status: number, body: unknown): Response {
 }
 
 export function createStandInRecognizer(): StandInRecognizer {
-  const table = new Map<PeakTimesByPitch, FixedMatch>();
+  const table: Row[] = [];
+
+  function addRow(reference: Uint8Array, match: FixedMatch): void {
+    const fingerprint = decodeReference(reference);
+    const peaksPerFrame = fingerprint.peaks.length / fingerprint.frameCount;
+    table.push({ timesByPitch: indexPeaks(fingerprint), peaksPerFrame, match });
+  }
 
   function recognize(fingerprint: string): RecognitionMatch | null {
     const query = decodeQuery(fingerprint);
-    const [best] = [...table]
-      .map(([timesByPitch, match]) => ({ match, ...alignQuery(query, timesByPitch) }))
-      .filter(({ peakCount }) => peakCount > MIN_SHARED_PEAK_RATIO * query.peaks.length)
+    const [best] = table
+      .map((row) => ({ ...row, ...alignQuery(query, row.timesByPitch) }))
+      .filter((row) => row.peakCount > MIN_HIT_RATIO * row.peaksPerFrame * query.frameCount)
       .sort((first, second) => second.peakCount - first.peakCount);
     if (best === undefined) return null;
     return {
@@ -77,7 +89,7 @@ export function createStandInRecognizer(): StandInRecognizer {
   }
 
   return {
-    addRow: (reference, match) => table.set(indexPeaks(decodeReference(reference)), match),
+    addRow,
     recognize,
     middleware: {
       async onRequest({ request, schemaPath }) {

@@ -8,6 +8,7 @@ import { ActionButton } from '@/components/ui/action-button';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
 
 import { AlbumChooser } from './album-chooser';
 import type { DevTurntable } from './create-dev-turntable';
@@ -94,12 +95,19 @@ export function TurntableControls({
         playingCue={needle === 'down' ? cue : null}
         onPlay={(nextCue) => void closeAfter(player.play(nextCue))}
       />
-      <SegmentedControl
-        label="Turntable speed"
-        options={SPEED_OPTIONS}
-        value={speedRatio}
-        onChange={(value) => player.store.setState({ speedRatio: value })}
-      />
+      <YStack gap="$sm">
+        <YStack paddingHorizontal="$md">
+          <Text variant="overline" tone="secondaryText" role="heading">
+            Turntable speed
+          </Text>
+        </YStack>{' '}
+        <SegmentedControl
+          label="Turntable speed"
+          options={SPEED_OPTIONS}
+          value={speedRatio}
+          onChange={(value) => player.store.setState({ speedRatio: value })}
+        />
+      </YStack>
     </YStack>
   );
 }
