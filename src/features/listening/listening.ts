@@ -38,6 +38,8 @@ export interface Listening {
   startTrack(album: Album, trackPosition: number): boolean;
   /** Starts a manual session on `sideLabel` with the next music. False when the quota refuses. */
   startSide(album: Album, sideLabel: string, options: { isEnrolling: boolean }): boolean;
+  /** Lets an enrolling session go on as a manual one, which sends queries again. */
+  stopEnrolling(): void;
   endSession(): void;
   stop(): void;
 }

@@ -9,7 +9,13 @@ import type { AlbumChoice } from './session/session-event';
 
 type SessionActions = Pick<
   Listening,
-  'flipSide' | 'retryRecognition' | 'changeAlbum' | 'startTrack' | 'startSide' | 'endSession'
+  | 'flipSide'
+  | 'retryRecognition'
+  | 'changeAlbum'
+  | 'startTrack'
+  | 'startSide'
+  | 'stopEnrolling'
+  | 'endSession'
 >;
 
 /** The user's commands. Each one that names an album goes through the quota. */
@@ -36,6 +42,7 @@ export function createSessionActions(
   return {
     flipSide: () => dispatch({ type: 'flipRequested' }),
     retryRecognition: () => dispatch({ type: 'retryRequested' }),
+    stopEnrolling: () => dispatch({ type: 'enrollmentStopped' }),
     endSession: () => dispatch({ type: 'sessionEnded' }),
     changeAlbum(album) {
       const { playback } = getState();

@@ -162,6 +162,15 @@ describe('enrolling session', () => {
     expect(simulator.nowPlaying.status).toBe('playing');
   });
 
+  it('goes on as a manual session when enrollment stops', () => {
+    const simulator = startSideA({ isEnrolling: true });
+    simulator.advance(MINUTE_MS);
+    simulator.dispatch({ type: 'enrollmentStopped' });
+    simulator.advance(MINUTE_MS);
+    expect(simulator.nowPlaying).toMatchObject({ status: 'playing', track: { title: 'A1' } });
+    expect(simulator.queryCount).toBe(1);
+  });
+
   it('identifies again after Idle', () => {
     const simulator = startSideA({ isEnrolling: true });
     simulator.advance(20 * MINUTE_MS);

@@ -47,6 +47,11 @@ export function endSession(session: Session): Session {
   return { ...replaceRecord(session, null), isIdle: true };
 }
 
+export function stopEnrolling(session: Session): Session {
+  if (session.record?.origin !== 'enrolling') return session;
+  return updateRecord(session, { origin: 'manual' });
+}
+
 /** "Wrong album?": lays out the current song on another album or pressing. */
 export function changeAlbum(session: Session, choice: AlbumChoice): Session {
   const { record, playback } = session;

@@ -5,6 +5,7 @@ import {
   endSession,
   flipSide,
   startPendingSide,
+  stopEnrolling,
 } from './manual-sessions';
 import { applyAlbum, applyMatch, failAlbumLookup, retryAlbumLookup } from './matches';
 import { applyGate, closeCapture, enterIdleAfterSilence, openCapture } from './music-activity';
@@ -78,6 +79,8 @@ function applyEvent(session: Session, event: TimedEvent): Session {
       return chooseTrack(session, event, event.trackPosition, nowMs);
     case 'sideChosen':
       return chooseSide(session, event, nowMs);
+    case 'enrollmentStopped':
+      return stopEnrolling(session);
     case 'sessionEnded':
       return endSession(session);
   }

@@ -39,6 +39,7 @@ export type SessionEvent =
   | ({ type: 'albumChanged' } & AlbumChoice)
   | ({ type: 'trackChosen'; trackPosition: number } & AlbumChoice)
   | ({ type: 'sideChosen'; sideLabel: string; isEnrolling: boolean } & AlbumChoice)
+  | { type: 'enrollmentStopped' }
   | { type: 'sessionEnded' };
 
 export type TimedEvent = SessionEvent & { atMs: number };
