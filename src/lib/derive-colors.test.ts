@@ -1,5 +1,5 @@
 import { Colord } from 'colord';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { deriveColors } from './derive-colors';
 
