@@ -23,13 +23,15 @@ export function AppRoot({ runtimePromise, overlay }: AppRootProps): ReactElement
   useFonts(Ionicons.font);
 
   useEffect(() => {
-    runtimePromise
-      .then(setRuntime, (error: unknown) => {
-        console.error('createRuntime failed', error);
-        setRuntime('failed');
-      })
-      .finally(SplashScreen.hide);
+    runtimePromise.then(setRuntime, (error: unknown) => {
+      console.error('createRuntime failed', error);
+      setRuntime('failed');
+    });
   }, [runtimePromise]);
+
+  useEffect(() => {
+    if (runtime !== 'loading') SplashScreen.hide();
+  }, [runtime]);
 
   if (runtime === 'loading') return null;
   if (runtime === 'failed') return <RecoveryScreen retry={() => reloadAppAsync()} />;

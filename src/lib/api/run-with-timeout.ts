@@ -1,4 +1,4 @@
-/** Runs `request` with a signal that aborts after `timeoutMs`. Hermes lacks `AbortSignal.timeout`. */
+/** Runs `request` with a signal that aborts after `timeoutMs`. On phones `fetch` has no timeout. */
 export async function runWithTimeout<Result>(
   timeoutMs: number,
   request: (signal: AbortSignal) => Promise<Result>,
