@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -12,8 +11,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Icon, type IconName } from '@/components/ui/icon';
-import { FIXED_COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
 
 const SIZE = 40;
 const RIPPLE_DURATION_MS = 1600;
@@ -21,6 +20,7 @@ const RIPPLE_DELAYS_MS = [0, RIPPLE_DURATION_MS / 2];
 const RIPPLE_GROWTH = 0.55;
 
 function Ripple({ delayMs }: { delayMs: number }): ReactElement {
+  const backgroundColor = useColors().accent;
   const phase = useSharedValue(0);
   useEffect(() => {
     const expansion = withTiming(1, {
@@ -33,7 +33,7 @@ function Ripple({ delayMs }: { delayMs: number }): ReactElement {
     opacity: 0.5 * (1 - phase.get()),
     transform: [{ scale: 1 + RIPPLE_GROWTH * phase.get() }],
   }));
-  return <Animated.View style={[styles.circle, styles.ripple, rippleStyle]} />;
+  return <Animated.View style={[styles.circle, styles.ripple, { backgroundColor }, rippleStyle]} />;
 }
 
 /** The badge of the learning banner. It sends out ripples while `isActive`. */
@@ -44,13 +44,14 @@ export function LearningIndicator({
   icon: IconName;
   isActive: boolean;
 }): ReactElement {
+  const backgroundColor = useColors().accent;
   const hasRipples = !useReducedMotion() && isActive;
   return (
     <View aria-hidden>
       {hasRipples && RIPPLE_DELAYS_MS.map((delayMs) => <Ripple key={delayMs} delayMs={delayMs} />)}
-      <LinearGradient colors={FIXED_COLORS.brandGradient} style={styles.circle}>
-        <Icon name={icon} color={FIXED_COLORS.white} />
-      </LinearGradient>
+      <View style={[styles.circle, { backgroundColor }]}>
+        <Icon name={icon} tone="onAccent" />
+      </View>
     </View>
   );
 }
@@ -63,5 +64,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  ripple: { position: 'absolute', backgroundColor: FIXED_COLORS.brandGradient[0] },
+  ripple: { position: 'absolute' },
 });

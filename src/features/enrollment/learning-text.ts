@@ -6,7 +6,7 @@ import type { PendingUpload } from './upload-queue';
 
 export const UPLOAD_STATUS_TEXTS: Record<PendingUpload['status'], string> = {
   sending: 'Saving…',
-  retrying: 'Kept on this device. It’s saved as soon as Gatefold can be reached.',
+  retrying: 'It’s on this device, and is saved once you’re back online.',
   storageFull: 'Your storage is full. Delete a learned record to make room.',
   serverFull: 'Gatefold’s storage is full for now. Try again later.',
   rejected: 'It couldn’t be saved. Try again, or learn the side once more.',
@@ -57,12 +57,12 @@ export function getLearningText(
     case 'recording':
       return {
         title: `Learning side ${learning.side.label}`,
-        message: 'Keep Gatefold open until the side ends.',
+        message: 'Keep Gatefold open to the end.',
       };
     case 'asking':
       return {
         title: `Was that all of side ${learning.side.label}?`,
-        message: 'Its length wasn’t as expected, so it isn’t saved yet.',
+        message: 'It wasn’t the expected length.',
       };
     case 'finished':
       return getResultText(learning, upload);

@@ -15,7 +15,7 @@ import { isSentAutomatically, type PendingUpload } from './upload-queue';
 import { usePendingUploads } from './use-learning';
 
 const getTitle = ({ albumTitle, sideLabel }: PendingUpload): string =>
-  `${albumTitle}, side ${sideLabel}`;
+  `Side ${sideLabel} of ${albumTitle}`;
 
 /** The sides that the server does not have yet. Null when there are none. */
 export function PendingUploadGroup(): ReactElement | null {

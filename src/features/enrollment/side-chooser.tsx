@@ -1,13 +1,12 @@
 import { YStack } from '@tamagui/stacks';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { ExternalLink } from '@/components/ui/external-link';
 import { RadioRow, Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
-import { CONTENT_COLUMN_STYLE, ScreenScrollView } from '@/components/ui/screen';
+import { ScreenScrollView } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/layout';
 import { AlbumHeader } from '@/features/albums/album-header';
@@ -17,6 +16,7 @@ import type { Album, Side } from '@/lib/api/api-types';
 import { formatApproximateDuration, formatCount, joinDetails } from '@/lib/format';
 import { useRuntime } from '@/runtime/runtime-context';
 
+import { ActionFooter } from './action-footer';
 import { hasPrintedDurations } from './assess-side';
 import { useLearnedRecords } from './enrollment-queries';
 import { usePendingUploads } from './use-learning';
@@ -63,7 +63,6 @@ function getStartNote(isRelearning: boolean, isMicOn: boolean, isVinyl: boolean)
 
 export function SideChooser({ album }: { album: Album }): ReactElement {
   const router = useRouter();
-  const insets = useSafeAreaInsets();
   const { albums, enrollment } = useRuntime();
   const countLearnedTracks = useLearnedTrackCounter(album);
   const [chosenLabel, setChosenLabel] = useState<string | null>(null);
@@ -121,19 +120,14 @@ export function SideChooser({ album }: { album: Album }): ReactElement {
           <ExternalLink label={album.attribution.text} url={album.attribution.url} />
         )}
       </ScreenScrollView>
-      <YStack
-        {...CONTENT_COLUMN_STYLE}
-        gap="$sm"
-        paddingTop="$sm"
-        paddingBottom={insets.bottom + SPACE.md}
-      >
+      <ActionFooter>
         {startNote !== '' && (
           <Text variant="caption" tone="secondaryText" isCentered>
             {startNote}
           </Text>
         )}
         <Button label={`Learn side ${selectedSide.label}`} icon="bulb" onPress={startLearning} />
-      </YStack>
+      </ActionFooter>
     </>
   );
 }

@@ -10,11 +10,13 @@ import { Card } from '@/components/ui/card';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { SPACE } from '@/constants/layout';
 import type { ApiSchemas } from '@/lib/api/api-types';
 import { ApiError, isOfflineError, requestData } from '@/lib/api/request-data';
 import { runWithTimeout } from '@/lib/api/run-with-timeout';
 import { useRuntime } from '@/runtime/runtime-context';
 
+import { ActionFooter } from './action-footer';
 import { ENROLLMENT_TIMEOUT_MS } from './enrollment-queries';
 import { UPLOAD_STATUS_TEXTS } from './learning-text';
 import {
@@ -65,7 +67,7 @@ export function TypedAlbumForm(): ReactElement {
 
   const summary =
     hasSubmitted && !album
-      ? 'Check the fields marked above.'
+      ? 'Check the marked fields.'
       : creation.error && describeFailure(creation.error);
   const nameProps = {
     maxLength: MAX_TEXT_LENGTH,
@@ -73,78 +75,82 @@ export function TypedAlbumForm(): ReactElement {
     autoCorrect: false,
   } as const;
   return (
-    <ScreenScrollView>
-      <Text tone="secondaryText">
-        Copy the details from the sleeve. Only you and your linked devices see this album.
-      </Text>
-      <Card gap="$ms">
-        <TextField
-          {...nameProps}
-          label="Album title"
-          value={fields.title}
-          errorMessage={shownErrors?.title}
-          onChangeText={(title) => updateFields({ title })}
-        />
-        <TextField
-          {...nameProps}
-          label="Artist"
-          value={fields.artist}
-          errorMessage={shownErrors?.artist}
-          onChangeText={(artist) => updateFields({ artist })}
-        />
-        <TextField
-          label="Year (optional)"
-          inputMode="numeric"
-          maxLength={4}
-          value={fields.year}
-          errorMessage={shownErrors?.year}
-          onChangeText={(year) => updateFields({ year })}
-        />
-      </Card>
-      <Card gap="$ms">
-        <YStack gap="$xxs">
-          <Text variant="headline" role="heading">
-            Tracks
-          </Text>
-          <Text variant="caption" tone="secondaryText">
-            One on each line. Add its length if the sleeve has it, like “First Song 3:45”.
-          </Text>
-        </YStack>
-        {fields.sides.map((text, sideIndex) => (
+    <>
+      <ScreenScrollView bottomInset={SPACE.md}>
+        <Text tone="secondaryText">
+          Copy the details from the sleeve. Only you and your linked devices see this album.
+        </Text>
+        <Card gap="$ms">
           <TextField
-            key={getSideLabel(sideIndex)}
-            label={`Side ${getSideLabel(sideIndex)}`}
-            multiline
-            autoCapitalize="words"
-            autoCorrect={false}
-            value={text}
-            errorMessage={shownErrors?.sides[sideIndex]}
-            onChangeText={(newText) =>
-              updateFields({
-                sides: fields.sides.map((other, index) => (index === sideIndex ? newText : other)),
-              })
-            }
-            style={styles.tracksField}
+            {...nameProps}
+            label="Album title"
+            value={fields.title}
+            errorMessage={shownErrors?.title}
+            onChangeText={(title) => updateFields({ title })}
           />
-        ))}
-        {fields.sides.length < MAX_SIDE_COUNT && (
-          <Button
-            label={`Add side ${getSideLabel(fields.sides.length)}`}
-            icon="add"
-            variant="plain"
-            onPress={() => updateFields({ sides: [...fields.sides, ''] })}
+          <TextField
+            {...nameProps}
+            label="Artist"
+            value={fields.artist}
+            errorMessage={shownErrors?.artist}
+            onChangeText={(artist) => updateFields({ artist })}
           />
-        )}
-      </Card>
-      <YStack gap="$ms">
+          <TextField
+            label="Year (optional)"
+            inputMode="numeric"
+            maxLength={4}
+            value={fields.year}
+            errorMessage={shownErrors?.year}
+            onChangeText={(year) => updateFields({ year })}
+          />
+        </Card>
+        <Card gap="$ms">
+          <YStack gap="$xxs">
+            <Text variant="headline" role="heading">
+              Tracks
+            </Text>
+            <Text variant="caption" tone="secondaryText">
+              One on each line. Add its length if the sleeve has it, like “First Song 3:45”.
+            </Text>
+          </YStack>
+          {fields.sides.map((text, sideIndex) => (
+            <TextField
+              key={getSideLabel(sideIndex)}
+              label={`Side ${getSideLabel(sideIndex)}`}
+              multiline
+              autoCapitalize="words"
+              autoCorrect={false}
+              value={text}
+              errorMessage={shownErrors?.sides[sideIndex]}
+              onChangeText={(newText) =>
+                updateFields({
+                  sides: fields.sides.map((other, index) =>
+                    index === sideIndex ? newText : other,
+                  ),
+                })
+              }
+              style={styles.tracksField}
+            />
+          ))}
+          {fields.sides.length < MAX_SIDE_COUNT && (
+            <Button
+              label={`Add side ${getSideLabel(fields.sides.length)}`}
+              icon="add"
+              variant="plain"
+              onPress={() => updateFields({ sides: [...fields.sides, ''] })}
+            />
+          )}
+        </Card>
+      </ScreenScrollView>
+      <ActionFooter>
         {summary && (
-          <Text tone="danger" role="alert" isCentered>
+          <Text variant="caption" tone="danger" role="alert" isCentered>
             {summary}
           </Text>
         )}
         <Button label="Continue" isLoading={creation.isPending} onPress={submit} />
-      </YStack>
-    </ScreenScrollView>
+      </ActionFooter>
+    </>
   );
 }
 
