@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type { CDPSession, Page } from '@playwright/test';
 
 import { APP_URL, expect, test as base, type LaunchOptions } from './support/test';
@@ -127,4 +129,18 @@ test('T in a text field types the letter', async ({ launchApp }) => {
   await searchField.press('t');
 
   await expect(searchField).toHaveValue('t');
+});
+
+test('turning loops on switches the open TV window to video', async ({ launchDesktop }) => {
+  const { page } = await launchDesktop(LAPTOP_SCREEN + TV_SCREEN);
+  const tvPage = await openTvWindow(page);
+  await page.getByRole('tab', { name: 'Visualizer' }).click();
+
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('switch', { name: 'My loops' }).click(),
+  ]);
+  await chooser.setFiles(path.join(__dirname, 'fixtures/ocean.webm'));
+
+  await expect(tvPage.locator('video').last()).toHaveJSProperty('paused', false);
 });

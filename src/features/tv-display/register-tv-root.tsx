@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 
 import type { Runtime } from '@/runtime/create-runtime';
@@ -7,9 +8,8 @@ import { TvRoot } from './tv-root';
 
 /** Lets the external display mount the TV's root on `runtimePromise`. */
 export function registerTvRoot(runtimePromise: Promise<Runtime>): void {
-  AppRegistry.registerComponent(TV_ROOT_NAME, () => () => (
-    <TvRoot runtimePromise={runtimePromise} />
-  ));
+  const BoundTvRoot = (): ReactElement => <TvRoot runtimePromise={runtimePromise} />;
+  AppRegistry.registerComponent(TV_ROOT_NAME, () => BoundTvRoot);
 }
 
 /** Phones run both roots on one JavaScript runtime, so the app never starts as a TV window. */

@@ -124,6 +124,13 @@ describe('display', () => {
     expect(tv.getByText('Mic off')).toBeOnTheScreen();
   });
 
+  it('shows which side is about to be learned', async () => {
+    const { runtime } = await renderConnectedApp();
+    const tv = await renderTv(runtime);
+    await act(async () => runtime.enrollment.learnSide({ album, side: album.sides[1] }));
+    expect(tv.getByText('Ready to learn side B')).toBeOnTheScreen();
+  });
+
   it('shifts static elements after a minute', async () => {
     const { runtime } = await renderConnectedApp();
     const tv = await renderTv(runtime);

@@ -1,5 +1,5 @@
 import type { NowPlaying } from '@/features/listening/now-playing';
-import { getStatusText } from '@/features/now-playing/status-text';
+import { getStatusText, type StatusText } from '@/features/now-playing/status-text';
 import type { ListeningMode } from '@/features/settings/settings-schema';
 import type { Track } from '@/lib/api/api-types';
 import { joinDetails } from '@/lib/format';
@@ -31,7 +31,11 @@ function getSongTracks({ album, side }: NowPlaying, mode: ListeningMode): Track[
 }
 
 /** The song while one plays. Otherwise the session's state, with the next side when there is one. */
-export function selectTvContent(nowPlaying: NowPlaying, mode: ListeningMode): TvContent {
+export function selectTvContent(
+  nowPlaying: NowPlaying,
+  mode: ListeningMode,
+  learningText: StatusText | null,
+): TvContent {
   const { status, song, album, track, nextSide, isAwaitingFlip } = nowPlaying;
   const isBetweenSides = status === 'sideEnded' || (isAwaitingFlip && status !== 'playing');
   if (song !== null && !isBetweenSides) {
@@ -44,7 +48,7 @@ export function selectTvContent(nowPlaying: NowPlaying, mode: ListeningMode): Tv
       currentPosition: track?.position ?? null,
     };
   }
-  const { title, message } = getStatusText(nowPlaying, mode);
+  const { title, message } = learningText ?? getStatusText(nowPlaying, mode);
   return {
     location: album?.title ?? '',
     title,

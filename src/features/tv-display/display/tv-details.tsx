@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLearning, useLearningStatus } from '@/features/enrollment/use-learning';
 import { useNowPlaying } from '@/features/listening/use-now-playing';
 import { useSetting } from '@/features/settings/use-setting';
 
@@ -18,9 +19,13 @@ export function TvDetails(): ReactElement {
   const { unit } = useTvMetrics();
   const nowPlaying = useNowPlaying((state) => state);
   const mode = useSetting('mode');
+  const learningStatus = useLearningStatus();
+  // A result stays until the remote dismisses it, and must not hide the next record's states.
+  const isLearningCurrent = useLearning().phase !== 'finished' || nowPlaying.status === 'sideEnded';
   const { location, title, artist, details, tracks, currentPosition } = selectTvContent(
     nowPlaying,
     mode,
+    isLearningCurrent ? learningStatus : null,
   );
   const { song } = nowPlaying;
   const titleVariant = getTitleVariant(title);

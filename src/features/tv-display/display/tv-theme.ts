@@ -18,7 +18,7 @@ export const TV_COLORS = {
   secondaryText: 'rgba(255, 255, 255, 0.76)',
   fill: 'rgba(255, 255, 255, 0.14)',
   barTrack: 'rgba(255, 255, 255, 0.24)',
-  pill: 'rgba(0, 0, 0, 0.55)',
+
   /** Keeps `secondaryText` at 4.5:1 over a white frame. */
   scrim: 'rgba(0, 0, 0, 0.66)',
   clearScrim: 'rgba(0, 0, 0, 0)',
