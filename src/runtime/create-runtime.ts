@@ -23,6 +23,7 @@ import {
   type AudioAnalysis,
 } from '@/features/visualizer/create-audio-analysis';
 import type { DeviceStorage } from '@/lib/persisted-store';
+import { createModalQueue, type ModalQueue } from '@/lib/modal-queue';
 import { createToasts, type Toasts } from '@/lib/toasts';
 
 import { createDeviceStorage } from './create-device-storage';
@@ -35,6 +36,7 @@ export interface Runtime {
   storage: DeviceStorage;
   queryClient: QueryClient;
   toasts: Toasts;
+  modalQueue: ModalQueue;
   settings: Settings;
   subscription: Subscription;
   quota: Quota;
@@ -98,6 +100,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     storage,
     queryClient,
     toasts,
+    modalQueue: createModalQueue(),
     settings,
     subscription,
     quota,
