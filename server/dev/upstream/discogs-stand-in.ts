@@ -1,5 +1,5 @@
 import { Router, type Request } from 'express';
-import { normalizeText } from '../../src/albums/names.ts';
+import { normalizeText } from '../../src/text.ts';
 import type { StandInRelease } from './discogs-data.ts';
 import { forwardRequest, getQueryParameters, relayHeaders, relayResponse } from './forward.ts';
 

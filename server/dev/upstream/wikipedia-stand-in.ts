@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { normalizeText } from '../../src/albums/names.ts';
+import { normalizeText } from '../../src/text.ts';
 import { forwardRequest, getQueryParameters, relayResponse } from './forward.ts';
 
 export interface StandInArticle {

@@ -1,3 +1,4 @@
+import { normalizeText } from '../text.ts';
 import type { DiscogsArtist } from '../upstream/discogs-schemas.ts';
 
 /** Removes Discogs' numeric suffix ("Boris (3)") and restores a trailing article ("Who, The"). */
@@ -27,21 +28,6 @@ export function splitSearchTitle(searchTitle: string): { artist: string; title: 
     artist: cleanName(artist.replace(/(?: \([1-9]\d{0,2}\)|(?<=\S)\*)(?=[ ,]|$)/g, '')),
     title: titleParts.join(' - '),
   };
-}
-
-/** Reduces `text` to lower-case words, without Latin diacritics or punctuation, for comparison. */
-export function normalizeText(text: string): string {
-  const words = text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/['’‘`]/g, '')
-    .replace(/[&+]/g, ' and ')
-    .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
-    .trim();
-  // Names such as "!!!" have no letters and must not all compare equal.
-  return words || text.trim();
 }
 
 export function normalizeArtist(artist: string): string {

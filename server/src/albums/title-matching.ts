@@ -1,4 +1,5 @@
-import { normalizeText } from './names.ts';
+import { groupBy } from '../group-by.ts';
+import { normalizeText } from '../text.ts';
 
 const QUALIFIER_PATTERN = /\s*[([][^()[\]]*[)\]]|\s[-–—]\s.*$/g;
 /** Qualifiers that describe the same performance. */
@@ -45,15 +46,13 @@ export function matchByTitle<Source extends { title: string }>(
   const matches: (Source | undefined)[] = targets.map(() => undefined);
   let unmatchedSources = sources;
   for (const getKey of KEY_FUNCTIONS_STRICTEST_FIRST) {
-    const sourcesByKey = new Map<string, Source[]>();
-    for (const source of unmatchedSources) {
-      const key = getKey(source.title);
-      sourcesByKey.set(key, [...(sourcesByKey.get(key) ?? []), source]);
-    }
+    if (unmatchedSources.length === 0 || !matches.includes(undefined)) break;
+    const sourcesByKey = groupBy(unmatchedSources, (source) => getKey(source.title));
     targets.forEach((target, index) => {
       matches[index] ??= sourcesByKey.get(getKey(target.title))?.shift();
     });
-    unmatchedSources = unmatchedSources.filter((source) => !matches.includes(source));
+    const matchedSources = new Set(matches);
+    unmatchedSources = unmatchedSources.filter((source) => !matchedSources.has(source));
   }
   return matches;
 }

@@ -3,7 +3,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import type { Database, Tables } from '../db/database.ts';
 import type { CatalogAlbum, CatalogTrack } from './catalog-album.ts';
-import { createSearchText, normalizeText } from './text.ts';
+import { createSearchPatterns, createSearchText } from './search-text.ts';
 
 const discogsIdSchema = z.coerce.number().pipe(z.int32().positive());
 
@@ -90,10 +90,10 @@ export async function searchCatalogAlbums(
   ownerId: string | null,
   limit = 20,
 ): Promise<CatalogAlbum[]> {
-  const words = normalizeText(query).split(' ').filter(Boolean);
-  if (words.length === 0) return [];
+  const patterns = createSearchPatterns(query);
+  if (patterns.length === 0) return [];
   return selectVisibleAlbums(db, ownerId)
-    .where((eb) => eb.and(words.map((word) => eb('search_text', 'like', `%${word}%`))))
+    .where((eb) => eb.and(patterns.map((pattern) => eb('search_text', 'like', pattern))))
     .limit(limit)
     .execute();
 }

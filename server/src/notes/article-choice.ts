@@ -1,5 +1,6 @@
-import { isVariousArtists, normalizeArtist, normalizeText } from '../albums/names.ts';
+import { isVariousArtists, normalizeArtist } from '../albums/names.ts';
 import { getTitleKey } from '../albums/title-matching.ts';
+import { normalizeText } from '../text.ts';
 import type { WikipediaPage } from '../upstream/wikipedia-client.ts';
 
 export interface AlbumSubject {

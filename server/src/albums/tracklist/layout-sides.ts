@@ -1,3 +1,4 @@
+import { groupBy } from '../../group-by.ts';
 import type { DiscogsFormat } from '../../upstream/discogs-schemas.ts';
 import { countRecords, isRecordFormat } from '../formats.ts';
 import type { Side } from '../schemas.ts';
@@ -11,12 +12,6 @@ const MIN_ESTIMATE_MS = MINUTE_MS;
 interface TimedTrack extends ListedTrack {
   durationMs: number;
   isDurationEstimated: boolean;
-}
-
-function groupBy<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) groups.set(getKey(item), [...(groups.get(getKey(item)) ?? []), item]);
-  return groups;
 }
 
 function getTypicalSideMs(formats: DiscogsFormat[]): number {

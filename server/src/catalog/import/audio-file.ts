@@ -1,23 +1,22 @@
 import { createHash } from 'node:crypto';
 import { open } from 'node:fs/promises';
 import { parseFile, type IFormat } from 'music-metadata';
+import type { DecoderFormat } from './decode-audio.ts';
 import { readTags, type Tags } from './tags.ts';
 
 const HASH_BLOCK_SIZE = 64 * 1024;
 
-/** audio-decode's name for each container or codec that music-metadata reports; first match wins. */
-const DECODER_FORMATS = [
+/** The decoder for each container or codec that music-metadata reports; the first match wins. */
+const DECODER_FORMATS: [RegExp, DecoderFormat][] = [
   [/^(M4A|M4B|mp4|isom|iso\d|dash|qt)/i, 'm4a'],
+  [/^ADTS/, 'aac'],
   [/^WAVE/, 'wav'],
   [/^AIFF/, 'aiff'],
-  [/^ADTS/, 'aac'],
   [/FLAC/i, 'flac'],
   [/Opus/i, 'opus'],
   [/Vorbis/i, 'oga'],
   [/^MPEG /, 'mp3'],
-] as const;
-
-export type DecoderFormat = (typeof DECODER_FORMATS)[number][1];
+];
 
 export interface AudioFile {
   path: string;

@@ -1,14 +1,12 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import decode from 'audio-decode';
 import {
   createFrameAnalyzer,
   createReferenceBuilder,
   type FrameAnalyzer,
 } from '../../fingerprint.ts';
 import type { AudioFile } from './audio-file.ts';
+import { decodeAudio } from './decode-audio.ts';
 
-const READ_CHUNK_SIZE = 256 * 1024;
 const MIN_DURATION_MS = 1000;
 const MAX_MISSING_DURATION_MS = 2000;
 const SILENCE_LEVEL_DB = -80;
@@ -21,17 +19,6 @@ export interface TrackAudio {
   durationMs: number;
 }
 
-function mixToMono(channels: Float32Array[]): Float32Array {
-  if (channels.length === 1) return channels[0];
-  const mono = new Float32Array(channels[0].length);
-  const gain = 1 / channels.length;
-  for (const channel of channels) {
-    for (let index = 0; index < mono.length; index++) mono[index] += gain * channel[index];
-  }
-  return mono;
-}
-
-/** Decodes a file chunk by chunk, so that a whole side in one file takes little memory. */
 export async function fingerprintFile(task: FingerprintTask): Promise<TrackAudio> {
   const { path, format, declaredDurationMs } = task;
   const builder = createReferenceBuilder();
@@ -39,11 +26,10 @@ export async function fingerprintFile(task: FingerprintTask): Promise<TrackAudio
   let durationMs = 0;
   let peakLevelDb = -Infinity;
 
-  const chunks = createReadStream(path, { highWaterMark: READ_CHUNK_SIZE });
-  for await (const { channelData, sampleRate } of decode(chunks, format)) {
+  for await (const { samples, sampleRate } of decodeAudio(path, format)) {
     analyzer ??= createFrameAnalyzer(sampleRate);
-    durationMs += (1000 * channelData[0].length) / sampleRate;
-    for (const frame of analyzer.push(mixToMono(channelData))) {
+    durationMs += (1000 * samples.length) / sampleRate;
+    for (const frame of analyzer.push(samples)) {
       builder.push(frame);
       peakLevelDb = Math.max(peakLevelDb, frame.levelDb);
     }

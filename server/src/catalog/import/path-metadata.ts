@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { normalizeText } from '../text.ts';
+import { normalizeText } from '../../text.ts';
 import {
   createPosition,
   mergePositions,

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { normalizeText } from '../text.ts';
+import { groupBy } from '../../group-by.ts';
+import { normalizeText } from '../../text.ts';
 import type { AudioFile } from './audio-file.ts';
 import { isVariousArtists } from './path-metadata.ts';
 import { planTrack, type PlannedTrack } from './plan-track.ts';
@@ -24,24 +25,16 @@ export interface PlannedAlbum {
   tracks: PlannedTrack[];
 }
 
-function groupBy<Item>(items: Item[], getKey: (item: Item) => string): Item[][] {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return [...groups.values()];
+function listGroups<Item>(items: Item[], getKey: (item: Item) => string): Item[][] {
+  return [...groupBy(items, getKey).values()];
 }
 
-/** A name that is all punctuation, such as "+", stays distinct from others. */
 function toKey(name: string | null): string {
-  return normalizeText(name ?? '') || (name ?? '');
+  return normalizeText(name ?? '');
 }
 
 function findMostCommon<Value extends string | number>(values: (Value | null)[]): Value | null {
-  const groups = groupBy(
+  const groups = listGroups(
     values.filter((value) => value !== null),
     (value) => toKey(String(value)),
   );
@@ -54,7 +47,7 @@ function getMainArtist({ file, artist }: PlannedTrack): string | null {
 
 /** Two albums with one title in one directory show as two first tracks; a compilation has one. */
 function splitByArtist(tracks: PlannedTrack[]): PlannedTrack[][] {
-  const byArtist = groupBy(tracks, (track) => toKey(getMainArtist(track)));
+  const byArtist = listGroups(tracks, (track) => toKey(getMainArtist(track)));
   const isFirstTrack = ({ position: { disc, side, number } }: PlannedTrack): boolean =>
     (disc ?? 1) === 1 && (side ?? 'A') === 'A' && number === 1;
   return byArtist.filter((group) => group.some(isFirstTrack)).length > 1 ? byArtist : [tracks];
@@ -69,7 +62,9 @@ function getGroupKey({ file: { tags }, pathMetadata }: PlannedTrack): string {
 function splitGroup(tracks: PlannedTrack[]): PlannedTrack[][] {
   const untagged = tracks.filter(({ file }) => !file.tags.albumTitle);
   const tagged = tracks.filter(({ file }) => file.tags.albumTitle);
-  const albums = groupBy(tagged, ({ file }) => toKey(file.tags.albumTitle)).flatMap(splitByArtist);
+  const albums = listGroups(tagged, ({ file }) => toKey(file.tags.albumTitle)).flatMap(
+    splitByArtist,
+  );
   if (untagged.length === 0) return albums;
 
   const isOneAlbum =
@@ -132,7 +127,7 @@ export function planAlbums(
     tracks: PlannedTrack[],
     getKey: (track: PlannedTrack) => string,
   ): PlannedTrack[] {
-    return groupBy(tracks, getKey).map((copies) => {
+    return listGroups(tracks, getKey).map((copies) => {
       const kept = copies.find(({ file }) => file.isLossless) ?? copies[0];
       for (const { file } of copies.filter((copy) => copy !== kept)) {
         skippedFiles.push({ path: file.path, reason: `duplicate of ${kept.file.path}` });
@@ -143,9 +138,9 @@ export function planAlbums(
 
   const allTracks = files.map((file) => planTrack(file, rootDirectory));
   const distinctTracks = removeCopies(allTracks, ({ file }) => file.contentHash);
-  const albumParts = groupBy(distinctTracks, getGroupKey).flatMap(splitGroup).map(describeAlbum);
+  const albumParts = listGroups(distinctTracks, getGroupKey).flatMap(splitGroup).map(describeAlbum);
 
-  const albums = groupBy(albumParts, ({ importKey }) => importKey).map((parts) => {
+  const albums = listGroups(albumParts, ({ importKey }) => importKey).map((parts) => {
     const tracks = removeCopies(
       parts.flatMap((part) => part.tracks),
       ({ key }) => key,

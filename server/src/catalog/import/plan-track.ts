@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { normalizeText } from '../text.ts';
+import { normalizeText } from '../../text.ts';
 import type { AudioFile } from './audio-file.ts';
 import { parsePath, type PathMetadata } from './path-metadata.ts';
 import { mergePositions, type TrackPosition } from './track-position.ts';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { FINGERPRINT_VERSION } from '../../fingerprint.ts';
 import { addRecording, removeRecordings } from '../../recognition/index.ts';
-import { createSearchText } from '../text.ts';
+import { createSearchText } from '../search-text.ts';
 import type { TrackAudio } from './fingerprint-worker.ts';
 import type { PlannedAlbum } from './plan-albums.ts';
 import type { PlannedTrack } from './plan-track.ts';
