@@ -26,9 +26,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       sequence integer not null,
       value text not null,
       updated_at timestamptz not null,
-      primary key (group_id, kind, key),
-      unique (group_id, sequence)
+      primary key (group_id, kind, key)
     );
+    -- The condition is always true. It hides this index from lookups by key, for which the planner
+    -- picks it while a group is newer than the statistics, and then scans the group for each key.
+    create unique index on sync_records (group_id, sequence) where sequence > 0;
 
     create table sync_codes (
       code_hash text primary key,

@@ -21,19 +21,20 @@ const LIST_REFRESH_INTERVAL_MS = 15_000;
 
 type SheetName = 'showLinkCode' | 'enterLinkCode' | 'showRecoveryCode' | 'enterRecoveryCode';
 
-function SyncOffNotice(): ReactElement {
+function TurnOnButton(): ReactElement {
   const { settings } = useRuntime();
+  const turnOnSync = (): void => settings.update({ syncOn: true });
+  return <Button label="Turn on sync" variant="secondary" onPress={turnOnSync} />;
+}
+
+function SyncOffNotice(): ReactElement {
   return (
     <Notice
       icon="cloud-offline-outline"
       title="Sync is off"
-      message="Your history is only on this device. Linking or restoring turns sync on."
+      message="New plays stay on this device. Linking or restoring turns sync on."
     >
-      <Button
-        label="Turn on sync"
-        variant="secondary"
-        onPress={() => settings.update({ syncOn: true })}
-      />
+      <TurnOnButton />
     </Notice>
   );
 }
@@ -49,7 +50,7 @@ export function DevicesScreen(): ReactElement {
   return (
     <StackScreen title="Devices">
       <ScreenScrollView>
-        <SyncNotice />
+        <SyncNotice turnOnButton={<TurnOnButton />} />
         {isSyncOn ? <DeviceListGroup list={list} /> : !wasUnlinked && <SyncOffNotice />}
         <RowGroup
           title="Link"
