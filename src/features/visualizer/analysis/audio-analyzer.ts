@@ -40,7 +40,7 @@ export function createAudioAnalyzer(): AudioAnalyzer {
   function updateBeatGrid(frameIndex: number): void {
     if (fluxHistory.length < MIN_FLUX_COUNT || frameIndex < nextEstimationIndex) return;
     nextEstimationIndex = frameIndex + ESTIMATION_INTERVAL_FRAMES;
-    const estimate = estimateBeat(fluxHistory);
+    const estimate = estimateBeat(fluxHistory, beatGrid && beatGrid.periodMs / FRAME_DURATION_MS);
     beatGrid = estimate && {
       beatAtMs: getAttackTimeMs(frameIndex - estimate.age),
       periodMs: estimate.period * FRAME_DURATION_MS,

@@ -9,6 +9,9 @@ const PERIOD_MULTIPLES = [0.5, 1, 2, 4];
 const MAX_LAG = Math.ceil(4 * MAX_PERIOD) + 1;
 /** The mean autocorrelation below which the flux counts as aperiodic. */
 const MIN_PERIODICITY = 0.2;
+/** Favours the previous tempo, so that syncopation does not flip the grid to a related one. */
+const CONTINUITY_GAIN = 1.25;
+const MAX_TEMPO_DRIFT = 0.04;
 /** Each earlier beat counts this much less towards the phase, so that the grid follows tempo drift. */
 const BEAT_WEIGHT_DECAY = 0.88;
 /** When every second pulse is weaker than this ratio, the weak pulses are off-beats. */
@@ -39,6 +42,14 @@ function computeAutocorrelation(values: number[]): number[] {
     return sum / (values.length - lag / 2);
   });
   return covariances.map((covariance) => covariance / (covariances[0] || 1));
+}
+
+function measurePeriodicity(autocorrelation: number[], period: number): number {
+  const sum = PERIOD_MULTIPLES.reduce(
+    (total, multiple) => total + Math.max(0, interpolateValue(autocorrelation, multiple * period)),
+    0,
+  );
+  return sum / PERIOD_MULTIPLES.length;
 }
 
 function findMaximum(
@@ -83,21 +94,25 @@ function hasWeakOffBeats(flux: number[], { period, age }: BeatEstimate): boolean
  * Finds the beat period by autocorrelation and its phase with a comb filter. `fluxHistory` is
  * oldest first. Returns null when it is aperiodic.
  */
-export function estimateBeat(fluxHistory: number[]): BeatEstimate | null {
+export function estimateBeat(
+  fluxHistory: number[],
+  previousPeriod: number | null,
+): BeatEstimate | null {
   const mean = fluxHistory.reduce((sum, value) => sum + value, 0) / fluxHistory.length;
   const flux = fluxHistory.map((value) => value - mean);
   const autocorrelation = computeAutocorrelation(flux);
 
   const { position: period, score } = findMaximum(
     { start: MIN_PERIOD, end: MAX_PERIOD, step: PERIOD_STEP },
-    (candidate) =>
-      PERIOD_MULTIPLES.reduce(
-        (sum, multiple) =>
-          sum + Math.max(0, interpolateValue(autocorrelation, multiple * candidate)),
-        0,
-      ),
+    (candidate) => {
+      const isContinuation =
+        previousPeriod !== null && Math.abs(candidate / previousPeriod - 1) < MAX_TEMPO_DRIFT;
+      return (
+        measurePeriodicity(autocorrelation, candidate) * (isContinuation ? CONTINUITY_GAIN : 1)
+      );
+    },
   );
-  if (score / PERIOD_MULTIPLES.length < MIN_PERIODICITY) return null;
+  if (score < MIN_PERIODICITY) return null;
 
   const estimate = findPhase(flux, period);
   const isDoubleTempo = 2 * period <= MAX_PERIOD && hasWeakOffBeats(flux, estimate);

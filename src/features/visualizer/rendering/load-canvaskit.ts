@@ -1,6 +1,6 @@
 import type { CanvasKit } from 'canvaskit-wasm';
 
-/** `setup-skia-web` copies the file into public/ after each install. */
+/** `setup-skia-web` copies this file into the public directory. */
 const WASM_URL = '/canvaskit.wasm';
 
 let loading: Promise<CanvasKit> | null = null;

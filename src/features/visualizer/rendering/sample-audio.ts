@@ -13,7 +13,7 @@ export function createSampleAudio(timeMs: number): AudioSnapshot {
     },
     spectrum: Array.from(
       { length: SPECTRUM_LENGTH },
-      (_, index) => 0.55 + 0.25 * Math.sin(0.9 * index + 2 * seconds) + 0.2 * Math.sin(2.3 * index),
+      (_, index) => 0.4 + 0.22 * Math.sin(0.9 * index + 2 * seconds) + 0.17 * Math.sin(2.3 * index),
     ),
     waveform: Array.from(
       { length: WAVEFORM_LENGTH },

@@ -39,7 +39,7 @@ float3 drawBars(Ring ring, float2 polar, float blur) {
   float barTurn = (floor(turn * ring.barCount) + 0.5) / ring.barCount;
   float column = mix(ring.spectrumRange.x, ring.spectrumRange.y, foldTurn(barTurn, ring.lobeCount));
   float level = readAudio(column, 0).y;
-  float barLength = ring.maxBarLength * (1 - exp(-1.5 * level * sqrt(level)));
+  float barLength = ring.maxBarLength * (1 - exp(-1.6 * pow(level, 0.85)));
   float along = polar.x - ring.baseRadius;
   float across = (turn - barTurn) * TAU * polar.x;
   float halfWidth = 0.27 * TAU * ring.baseRadius / ring.barCount;
