@@ -1,9 +1,12 @@
-import { findRecordingMatch } from '../catalog/index.ts';
+import { findCatalogAlbums, findRecordingMatch } from '../catalog/index.ts';
 import type { Database } from '../db/database.ts';
 import { FRAME_DURATION_MS, type Fingerprint } from '../fingerprint.ts';
 import { findOwnerId } from '../sync/owners.ts';
+import { searchRecordings } from './album-search.ts';
+import { searchIndex } from './index-search.ts';
+import { prepareQuery } from './matching/prepared-query.ts';
+import { isCertain, selectBestMatches, type VerifiedMatch } from './matching/verification.ts';
 import type { RecognitionMatch } from './schemas.ts';
-import { searchIndex } from './search.ts';
 
 export interface RecognitionInput {
   query: Fingerprint;
@@ -12,21 +15,44 @@ export interface RecognitionInput {
   speedRatio?: number;
 }
 
+async function findMatches(
+  db: Database,
+  input: RecognitionInput,
+  ownerId: string | null,
+): Promise<VerifiedMatch[]> {
+  const query = prepareQuery(input.query);
+  const albums = input.currentAlbumId
+    ? await findCatalogAlbums(db, input.currentAlbumId, ownerId)
+    : [];
+  const recordingIds = albums.flatMap((album) =>
+    album.tracks.flatMap((track) => track.recordingId ?? []),
+  );
+  const albumMatches = await searchRecordings(db, query, recordingIds, input.speedRatio);
+  if (albumMatches.some(isCertain)) return albumMatches;
+  return selectBestMatches([...albumMatches, ...(await searchIndex(db, query, ownerId))]);
+}
+
+/** Returns the track, among the public ones and the install's own, that the query was taken from. */
 export async function recognizeQuery(
   db: Database,
-  { query, installHash, currentAlbumId }: RecognitionInput,
+  input: RecognitionInput,
 ): Promise<RecognitionMatch | null> {
-  const ownerId = await findOwnerId(db, installHash);
-  const alignments = await searchIndex(db, query, ownerId);
-  const recordingIds = alignments.map(({ recordingId }) => recordingId);
-  const match = await findRecordingMatch(db, { recordingIds, ownerId, currentAlbumId });
-  if (!match) return null;
-  const { recordingId, ...track } = match;
-  const { endFrame, speedRatio, confidence } = alignments[recordingIds.indexOf(recordingId)];
+  const ownerId = await findOwnerId(db, input.installHash);
+  const matches = await findMatches(db, input, ownerId);
+  const recordingIds = matches.map(({ recordingId }) => recordingId);
+  const catalogMatch = await findRecordingMatch(db, {
+    recordingIds,
+    ownerId,
+    currentAlbumId: input.currentAlbumId,
+  });
+  if (!catalogMatch) return null;
+
+  const { recordingId, ...track } = catalogMatch;
+  const { endFrame, speedRatio, logOdds } = matches[recordingIds.indexOf(recordingId)];
   return {
     ...track,
-    matchOffsetMs: Math.round(endFrame * FRAME_DURATION_MS),
+    matchOffsetMs: Math.max(0, Math.round(endFrame * FRAME_DURATION_MS)),
     speedRatio,
-    confidence,
+    confidence: 1 / (1 + Math.exp(-logOdds)),
   };
 }

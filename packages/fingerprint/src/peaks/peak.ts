@@ -38,13 +38,20 @@ export function convertLogOddsToStrength(logOdds: number): number {
   return strength > 0 ? Math.min(MAX_STRENGTH, strength) : 0;
 }
 
+export function convertStrengthToLogOdds(strength: number): number {
+  return (strength - STRENGTH_AT_EVEN_ODDS) / STRENGTH_PER_LOG_ODDS;
+}
+
 /** Returns the probability that a peak of `strength` is found in both a reference and a noisy query. */
 export function convertStrengthToProbability(strength: number): number {
-  return 1 / (1 + Math.exp((STRENGTH_AT_EVEN_ODDS - strength) / STRENGTH_PER_LOG_ODDS));
+  return 1 / (1 + Math.exp(-convertStrengthToLogOdds(strength)));
 }
 
 /** Returns the `maxCount` strongest of `peaks` in their original order, in linear time. */
-export function selectStrongestPeaks(peaks: Peak[], maxCount: number): Peak[] {
+export function selectStrongestPeaks<Member extends Peak>(
+  peaks: Member[],
+  maxCount: number,
+): Member[] {
   if (peaks.length <= maxCount) return peaks;
   const countsByStrength = new Array<number>(MAX_STRENGTH + 1).fill(0);
   peaks.forEach((peak) => countsByStrength[peak.strength]++);

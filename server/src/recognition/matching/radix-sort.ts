@@ -1,5 +1,5 @@
-const DIGIT_BITS = 11;
-const DIGIT_MASK = (1 << DIGIT_BITS) - 1;
+const SHORT_DIGIT_BITS = 8;
+const LONG_DIGIT_BITS = 11;
 
 /** Returns the indexes of `keys` in stable ascending order of key. Several times faster than a comparison sort. */
 export function sortIndexesByKey(keys: Uint32Array): Uint32Array {
@@ -13,13 +13,15 @@ export function sortIndexesByKey(keys: Uint32Array): Uint32Array {
     usedBits |= keys[index];
   }
 
-  for (let shift = 0; shift < 32 - Math.clz32(usedBits); shift += DIGIT_BITS) {
-    const starts = new Uint32Array(DIGIT_MASK + 2);
+  const digitBits = keys.length < 1 << LONG_DIGIT_BITS ? SHORT_DIGIT_BITS : LONG_DIGIT_BITS;
+  const digitMask = (1 << digitBits) - 1;
+  for (let shift = 0; shift < 32 - Math.clz32(usedBits); shift += digitBits) {
+    const starts = new Uint32Array(digitMask + 2);
     for (let index = 0; index < keys.length; index++)
-      starts[((sortedKeys[index] >>> shift) & DIGIT_MASK) + 1]++;
-    for (let digit = 0; digit <= DIGIT_MASK; digit++) starts[digit + 1] += starts[digit];
+      starts[((sortedKeys[index] >>> shift) & digitMask) + 1]++;
+    for (let digit = 0; digit <= digitMask; digit++) starts[digit + 1] += starts[digit];
     for (let index = 0; index < keys.length; index++) {
-      const destination = starts[(sortedKeys[index] >>> shift) & DIGIT_MASK]++;
+      const destination = starts[(sortedKeys[index] >>> shift) & digitMask]++;
       nextKeys[destination] = sortedKeys[index];
       nextOrder[destination] = order[index];
     }

@@ -1,103 +1,162 @@
-import { selectStrongestPeaks, type Peak } from '../../fingerprint.ts';
+import { PITCH_LIMIT, type Peak } from '../../fingerprint.ts';
 import { createPostingValue, FINE_PITCH_STEP_COUNT, type Postings } from './postings.ts';
+import type { QueryPeak } from './prepared-query.ts';
 import { MAX_PITCH_SHIFT } from './speed.ts';
+import {
+  convertProbabilityToCost,
+  groupIntoBlocks,
+  listTriplets,
+  MAX_DELAY_FRAMES,
+  MAX_INTERVAL_CENTS,
+  selectLowestCost,
+  type Triplet,
+} from './triplets.ts';
 
 /** Raise it with any change that alters the postings of a reference. Compaction then rehashes the index. */
-export const HASH_VERSION = 2;
+export const HASH_VERSION = 3;
 export const KEY_BITS = 26;
 
+const REFERENCE_PEAKS_PER_BLOCK = 32;
+const REFERENCE_TARGET_COUNT = 5;
+const POSTINGS_PER_BLOCK = 96;
+const QUERY_PEAKS_PER_BLOCK = 80;
+const QUERY_TARGET_COUNT = 8;
+/** A triplet has several keys, and the cheapest probes come from about this share of as many triplets. */
+const TRIPLETS_PER_PROBE = 0.4;
+
 const PITCH_BIN_CENTS = 200;
-const PITCH_BIN_COUNT = 30;
-const INTERVAL_BIN_CENTS = 25;
-const INTERVAL_BIN_COUNT = 96;
+const INTERVAL_BIN_CENTS = 100 / 6;
+const INTERVAL_ERROR_CENTS = 3.5;
 const DELAY_BIN_FRAMES = 3;
-const DELAY_BIN_COUNT = 15;
-const MAX_DELAY_FRAMES = (DELAY_BIN_FRAMES * DELAY_BIN_COUNT) / 2;
-const BLOCK_FRAME_COUNT = 32;
+const DELAY_ERROR_FRAMES = 0.7;
 
-type Triplet = [Peak, Peak, Peak];
+/** One digit of a key. Bin `zeroBin` is centred on 0, because semitone intervals and simultaneous notes are common. */
+interface Dimension {
+  binSize: number;
+  binCount: number;
+  zeroBin: number;
+  /** The measurement error that a query allows for. */
+  error: number;
+}
 
+function createDimension(
+  minimum: number,
+  maximum: number,
+  binSize: number,
+  error: number,
+): Dimension {
+  const zeroBin = Math.ceil((error - minimum) / binSize);
+  return {
+    binSize,
+    binCount: zeroBin + Math.ceil((maximum + error) / binSize) + 1,
+    zeroBin,
+    error,
+  };
+}
+
+const INTERVAL = createDimension(0, MAX_INTERVAL_CENTS, INTERVAL_BIN_CENTS, INTERVAL_ERROR_CENTS);
+const DELAY = createDimension(
+  -MAX_DELAY_FRAMES,
+  MAX_DELAY_FRAMES,
+  DELAY_BIN_FRAMES,
+  DELAY_ERROR_FRAMES,
+);
+const PITCH: Dimension = {
+  binSize: PITCH_BIN_CENTS,
+  binCount: PITCH_LIMIT / PITCH_BIN_CENTS + 2,
+  zeroBin: 1,
+  error: MAX_PITCH_SHIFT,
+};
+/** Keys that one triplet probes differ in the last digits, so their rows lie close together. */
+const DIMENSIONS = [INTERVAL, INTERVAL, DELAY, DELAY, PITCH];
+
+/** A key to look up, for a triplet of the query. */
 export interface Probe {
   key: number;
-  triplet: Triplet;
-  /** The lowest pitch of the key's pitch bin. */
-  binPitch: number;
-  priority: number;
+  triplet: Triplet<QueryPeak>;
+  cost: number;
 }
 
-function findTriplets(peaks: Peak[], anchorsPerBlock: number, targetCount: number): Triplet[] {
-  const blocks: Peak[][] = [];
-  for (const peak of peaks) (blocks[Math.floor(peak.time / BLOCK_FRAME_COUNT)] ??= []).push(peak);
-  const triplets: Triplet[] = [];
-  blocks.forEach((block, blockIndex) => {
-    const nearby = [blocks[blockIndex - 1] ?? [], block, blocks[blockIndex + 1] ?? []]
-      .flat()
-      .sort((a, b) => b.strength - a.strength);
-    for (const anchor of selectStrongestPeaks(block, anchorsPerBlock)) {
-      const targets = nearby
-        .filter(
-          (peak) =>
-            Math.abs(peak.time - anchor.time) < MAX_DELAY_FRAMES &&
-            peak.pitch > anchor.pitch + 30 &&
-            peak.pitch < anchor.pitch + INTERVAL_BIN_CENTS * INTERVAL_BIN_COUNT - 20,
-        )
-        .slice(0, targetCount)
-        .sort((a, b) => a.pitch - b.pitch);
-      targets.forEach((first, index) =>
-        targets.slice(index + 1).forEach((second) => triplets.push([anchor, first, second])),
-      );
-    }
-  });
-  return triplets;
-}
-
-function listBins(value: number, margin: number, binSize: number, binCount: number): number[] {
-  const low = Math.max(0, Math.floor((value - margin) / binSize));
-  const high = Math.min(binCount - 1, Math.floor((value + margin) / binSize));
-  return low < high ? [low, high] : [Math.min(low, high)];
-}
-
-function listKeys([anchor, first, second]: Triplet, margin: number): number[] {
-  const dimensions = [
-    [first.pitch - anchor.pitch, 4, INTERVAL_BIN_CENTS, INTERVAL_BIN_COUNT],
-    [second.pitch - anchor.pitch, 4, INTERVAL_BIN_CENTS, INTERVAL_BIN_COUNT],
-    [first.time - anchor.time + MAX_DELAY_FRAMES, 0.7, DELAY_BIN_FRAMES, DELAY_BIN_COUNT],
-    [second.time - anchor.time + MAX_DELAY_FRAMES, 0.7, DELAY_BIN_FRAMES, DELAY_BIN_COUNT],
-    [anchor.pitch, MAX_PITCH_SHIFT, PITCH_BIN_CENTS, PITCH_BIN_COUNT],
+/** Returns a value for each of `DIMENSIONS`. */
+function measureTriplet({ anchor, middle, upper }: Triplet): number[] {
+  return [
+    middle.pitch - anchor.pitch,
+    upper.pitch - anchor.pitch,
+    middle.time - anchor.time,
+    upper.time - anchor.time,
+    anchor.pitch,
   ];
-  return dimensions.reduce(
-    (keys, [value, tolerance, size, count]) =>
-      keys.flatMap((key) =>
-        listBins(value, tolerance * margin, size, count).map((bin) => key * count + bin),
-      ),
-    [0],
+}
+
+/** The integer part of the result is the bin of `value`. */
+function getBinPosition({ binSize, zeroBin }: Dimension, value: number): number {
+  return value / binSize + zeroBin + 0.5;
+}
+
+function computeKey(triplet: Triplet): number {
+  const values = measureTriplet(triplet);
+  return DIMENSIONS.reduce(
+    (key, dimension, index) =>
+      key * dimension.binCount + Math.floor(getBinPosition(dimension, values[index])),
+    0,
   );
 }
 
 export function hashReference(peaks: Peak[]): Postings {
-  const triplets = findTriplets(peaks, 12, 4);
-  return {
-    keys: Uint32Array.from(triplets, (triplet) => listKeys(triplet, 0)[0]),
-    values: Uint32Array.from(triplets, ([{ time, pitch }]) =>
-      createPostingValue(
-        Math.floor(time),
-        Math.floor(((pitch % PITCH_BIN_CENTS) * FINE_PITCH_STEP_COUNT) / PITCH_BIN_CENTS),
-      ),
-    ),
-  };
+  const blocks = groupIntoBlocks(peaks, REFERENCE_PEAKS_PER_BLOCK);
+  const keys = new Uint32Array(blocks.length * POSTINGS_PER_BLOCK);
+  const values = new Uint32Array(keys.length);
+  let postingCount = 0;
+  for (const blockIndex of blocks.keys()) {
+    for (const triplet of selectLowestCost(
+      listTriplets(blocks, blockIndex, REFERENCE_TARGET_COUNT),
+      POSTINGS_PER_BLOCK,
+    )) {
+      const { time, pitch } = triplet.anchor;
+      const finePitch = Math.floor((getBinPosition(PITCH, pitch) % 1) * FINE_PITCH_STEP_COUNT);
+      keys[postingCount] = computeKey(triplet);
+      values[postingCount++] = createPostingValue(Math.floor(time), finePitch);
+    }
+  }
+  return { keys: keys.subarray(0, postingCount), values: values.subarray(0, postingCount) };
 }
 
-export function createProbes(peaks: Peak[]): Probe[] {
-  return findTriplets(peaks, 24, 6).flatMap((triplet) =>
-    listKeys(triplet, 1).map((key) => ({
-      key,
-      triplet,
-      binPitch: (key % PITCH_BIN_COUNT) * PITCH_BIN_CENTS,
-      priority: 0,
-    })),
+/** Returns the pitch of a posting's anchor, to within 3 cents. */
+export function getAnchorPitch(key: number, finePitch: number): number {
+  const binPosition = (key % PITCH.binCount) + (finePitch + 0.5) / FINE_PITCH_STEP_COUNT;
+  return (binPosition - PITCH.zeroBin - 0.5) * PITCH.binSize;
+}
+
+/** Adds a probe for every key that `triplet` may have in the reference. A value near a bin's edge doubles them. */
+function appendProbes(probes: Probe[], triplet: Triplet<QueryPeak>): void {
+  const startIndex = probes.length;
+  probes.push({ key: 0, triplet, cost: triplet.cost });
+  measureTriplet(triplet).forEach((value, dimensionIndex) => {
+    const dimension = DIMENSIONS[dimensionIndex];
+    const low = getBinPosition(dimension, value - dimension.error);
+    const high = getBinPosition(dimension, value + dimension.error);
+    const bin = Math.floor(low);
+    const nextBinShare = (high - bin - 1) / (high - low);
+    const nextBinCost = nextBinShare > 0 ? convertProbabilityToCost(nextBinShare) : 0;
+    const binCost = nextBinShare > 0 ? convertProbabilityToCost(1 - nextBinShare) : 0;
+    for (let index = startIndex, endIndex = probes.length; index < endIndex; index++) {
+      const probe = probes[index];
+      probe.key = probe.key * dimension.binCount + bin;
+      if (nextBinShare > 0)
+        probes.push({ key: probe.key + 1, triplet, cost: probe.cost + nextBinCost });
+      probe.cost += binCost;
+    }
+  });
+}
+
+/** Returns the `probeCount` keys that are most likely to occur in the reference of the query. */
+export function createProbes(peaks: QueryPeak[], probeCount: number): Probe[] {
+  const blocks = groupIntoBlocks(peaks, QUERY_PEAKS_PER_BLOCK);
+  const triplets = ([] as Triplet<QueryPeak>[]).concat(
+    ...blocks.map((_, blockIndex) => listTriplets(blocks, blockIndex, QUERY_TARGET_COUNT)),
   );
-}
-
-export function getPostingPitch(probe: Probe, finePitch: number): number {
-  return probe.binPitch + ((finePitch + 0.5) * PITCH_BIN_CENTS) / FINE_PITCH_STEP_COUNT;
+  const probes: Probe[] = [];
+  for (const triplet of selectLowestCost(triplets, TRIPLETS_PER_PROBE * probeCount))
+    appendProbes(probes, triplet);
+  return selectLowestCost(probes, probeCount);
 }

@@ -9,7 +9,9 @@ import { KEY_BITS } from '../matching/triplet-hash.ts';
 export const MAX_BUCKET_SHIFT = 16;
 const VALUE_SIZE = 4;
 /** A row costs about 50 bytes and a microsecond, so small segments put several keys in one. */
-const POSTINGS_PER_BUCKET = 2;
+const POSTINGS_PER_BUCKET = 1;
+/** A query reads most of a segment below this size whatever its buckets, so it gets few rows, which are quick to write. */
+const SMALL_SEGMENT_POSTING_COUNT = 100_000;
 /** `select` puts the bucket number and the byte length (big-endian int4) before each bucket. */
 const HEADER_SIZE = 8;
 
@@ -21,8 +23,9 @@ export interface EncodedBuckets {
 }
 
 export function chooseBucketShift(postingCount: number): number {
+  if (postingCount < SMALL_SEGMENT_POSTING_COUNT) return MAX_BUCKET_SHIFT;
   const bucketBits = Math.round(Math.log2(postingCount / POSTINGS_PER_BUCKET));
-  return Math.max(0, Math.min(MAX_BUCKET_SHIFT, KEY_BITS - bucketBits));
+  return Math.max(0, KEY_BITS - bucketBits);
 }
 
 export function getPostingSize(bucketShift: number): number {

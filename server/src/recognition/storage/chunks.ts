@@ -41,10 +41,11 @@ export function decodeChunks(chunks: Chunk[]): Peak[] {
   return peaks;
 }
 
-/** Returns the chunks of each recording in time order. */
+/** Returns the chunks of each recording in time order, at most `maxChunkCount` in all. */
 export async function readChunks(
   db: Database,
   recordingIds: number[],
+  maxChunkCount: number,
 ): Promise<Map<number, Chunk[]>> {
   const rows = await db
     .selectFrom('recording_chunks')
@@ -52,6 +53,7 @@ export async function readChunks(
     .where('recording_id', '=', sql<number>`any(${recordingIds})`)
     .orderBy('recording_id')
     .orderBy('start_frame')
+    .limit(maxChunkCount)
     .execute();
   const chunksByRecording = new Map<number, Chunk[]>(recordingIds.map((id) => [id, []]));
   for (const row of rows) chunksByRecording.get(row.recording_id)?.push(row);

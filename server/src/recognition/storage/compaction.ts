@@ -1,6 +1,6 @@
 import type { Database } from '../../db/database.ts';
 import { HASH_VERSION } from '../matching/triplet-hash.ts';
-import { decodeChunks, readChunks } from './chunks.ts';
+import { CHUNK_FRAME_COUNT, decodeChunks, readChunks } from './chunks.ts';
 import { selectSegmentsToMerge } from './merge-policy.ts';
 import { mergeSegments } from './merge.ts';
 import { createRecordingSegment } from './recordings.ts';
@@ -12,14 +12,20 @@ function isOutdated(segment: Segment): boolean {
 }
 
 /** Hashes the recordings of `segment` again from their stored peaks. */
-async function rehashSegment(trx: Database, segment: Segment): Promise<void> {
+async function rehashSegment(trx: Database, segment: Segment, signal?: AbortSignal): Promise<void> {
   const recordings = await trx
     .selectFrom('recordings')
     .selectAll()
     .where('segment_id', '=', segment.id)
     .execute();
   for (const { id, frame_count: frameCount } of recordings) {
-    const peaks = decodeChunks((await readChunks(trx, [id])).get(id) ?? []);
+    signal?.throwIfAborted();
+    const chunksByRecording = await readChunks(
+      trx,
+      [id],
+      Math.ceil(frameCount / CHUNK_FRAME_COUNT),
+    );
+    const peaks = decodeChunks(chunksByRecording.get(id) ?? []);
     const segmentId = await createRecordingSegment(trx, { peaks, frameCount }, segment.owner_id);
     await trx
       .updateTable('recordings')
@@ -31,7 +37,11 @@ async function rehashSegment(trx: Database, segment: Segment): Promise<void> {
 }
 
 /** Does one rehash or merge. Returns false when none is due or another transaction holds the owner's lock. */
-async function runCompactionStep(trx: Database, ownerId: string | null): Promise<boolean> {
+async function runCompactionStep(
+  trx: Database,
+  ownerId: string | null,
+  signal?: AbortSignal,
+): Promise<boolean> {
   if (!(await tryLockOwnerSegments(trx, ownerId))) return false;
   const segments = await trx
     .selectFrom('index_segments')
@@ -42,11 +52,11 @@ async function runCompactionStep(trx: Database, ownerId: string | null): Promise
 
   const outdatedSegment = segments.find(isOutdated);
   if (outdatedSegment) {
-    await rehashSegment(trx, outdatedSegment);
+    await rehashSegment(trx, outdatedSegment, signal);
     return true;
   }
   const sources = selectSegmentsToMerge(segments);
-  if (sources.length > 0) await mergeSegments(trx, sources);
+  if (sources.length > 0) await mergeSegments(trx, sources, signal);
   return sources.length > 0;
 }
 
@@ -67,11 +77,12 @@ async function findOwnersToCompact(db: Database): Promise<(string | null)[]> {
 /**
  * Merges small segments, because a query's cost grows with their number. Call it after a bulk import.
  * Queries and `addRecording` continue meanwhile, and several processes may call it at once.
+ * `signal` rolls the running merge back.
  */
-export async function compactIndex(db: Database): Promise<void> {
+export async function compactIndex(db: Database, signal?: AbortSignal): Promise<void> {
   for (const ownerId of await findOwnersToCompact(db)) {
     let hasChanged = true;
     while (hasChanged)
-      hasChanged = await db.transaction().execute((trx) => runCompactionStep(trx, ownerId));
+      hasChanged = await db.transaction().execute((trx) => runCompactionStep(trx, ownerId, signal));
   }
 }

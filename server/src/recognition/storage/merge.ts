@@ -110,7 +110,11 @@ async function readMovedPostings(
 }
 
 /** Replaces segments of one owner by a single one, without the postings of deleted recordings. */
-export async function mergeSegments(trx: Database, sources: Segment[]): Promise<void> {
+export async function mergeSegments(
+  trx: Database,
+  sources: Segment[],
+  signal?: AbortSignal,
+): Promise<void> {
   const sourceIds = sources.map(({ id }) => id);
   const layout = await planLayout(trx, sourceIds);
   const sourcePostingCount = sources.reduce((sum, source) => sum + source.posting_count, 0);
@@ -125,6 +129,7 @@ export async function mergeSegments(trx: Database, sources: Segment[]): Promise<
   const keysPerStep = 2 ** Math.max(MAX_BUCKET_SHIFT, KEY_BITS - stepBits);
   let postingCount = 0;
   for (let startKey = 0; startKey < 2 ** KEY_BITS; startKey += keysPerStep) {
+    signal?.throwIfAborted();
     const postings = await readMovedPostings(trx, layout, startKey, startKey + keysPerStep);
     await insertPostings(trx, segment, postings);
     postingCount += postings.keys.length;

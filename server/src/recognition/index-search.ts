@@ -1,0 +1,114 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Database } from '../db/database.ts';
+import { collectHits, groupProbesByKey } from './matching/posting-hits.ts';
+import type { PreparedQuery } from './matching/prepared-query.ts';
+import { createProbes } from './matching/triplet-hash.ts';
+import {
+  isCertain,
+  selectBestMatches,
+  verifyPlacement,
+  type VerifiedMatch,
+} from './matching/verification.ts';
+import { findCandidates, selectBestCandidates, type Candidate } from './matching/voting.ts';
+import { decodeChunks } from './storage/chunks.ts';
+import { findVisibleSegments, readExcerpts, readPostings } from './storage/lookup.ts';
+import type { Segment } from './storage/segments.ts';
+
+/** The limits of one pass over the index. They bound the cost of any query, crafted or not. */
+interface SearchPass {
+  probeCount: number;
+  maxPostingCount: number;
+  candidateCount: number;
+}
+
+const QUICK_PASS = { probeCount: 1000, maxPostingCount: 80_000, candidateCount: 12 };
+const FULL_PASS = { probeCount: 15_000, maxPostingCount: 1_000_000, candidateCount: 100 };
+/** The share of `maxPostingCount` that a small segment may use beside a large one. */
+const MIN_SEGMENT_SHARE = 0.15;
+/** Covers a speed error and the refinement of a placement. */
+const EXCERPT_LENGTH_RATIO = 1.06;
+
+interface SegmentCandidate extends Candidate {
+  segmentId: number;
+}
+
+async function findSegmentCandidates(
+  db: Database,
+  segments: Segment[],
+  query: PreparedQuery,
+  pass: SearchPass,
+): Promise<SegmentCandidate[]> {
+  const probesByKey = groupProbesByKey(createProbes(query.peaks, pass.probeCount));
+  const keys = Uint32Array.from(probesByKey.keys()).sort();
+  const candidates: SegmentCandidate[] = [];
+  // The public segments and the owner's have a budget each, so that enrollments do not change public results.
+  for (const segment of segments) {
+    const ownerFrameCount = segments
+      .filter((other) => other.owner_id === segment.owner_id)
+      .reduce((sum, other) => sum + other.frame_count, 0);
+    const share = Math.max(MIN_SEGMENT_SHARE, segment.frame_count / (ownerFrameCount || 1));
+    const postings = await readPostings(
+      db,
+      segment,
+      keys,
+      Math.round(share * pass.maxPostingCount),
+    );
+    const hits = collectHits(probesByKey, postings, segment.frame_count);
+    await setImmediate();
+    for (const candidate of findCandidates(query, hits, pass.candidateCount))
+      candidates.push({ ...candidate, segmentId: segment.id });
+  }
+  return selectBestCandidates(candidates, pass.candidateCount);
+}
+
+async function verifyCandidates(
+  db: Database,
+  query: PreparedQuery,
+  candidates: SegmentCandidate[],
+): Promise<VerifiedMatch[]> {
+  const radius = (EXCERPT_LENGTH_RATIO * query.frameCount) / 2;
+  const excerpts = await readExcerpts(
+    db,
+    candidates.map(({ segmentId, hitPosition, centerPosition }) => ({
+      segmentId,
+      position: hitPosition,
+      startPosition: centerPosition - radius,
+      endPosition: centerPosition + radius,
+    })),
+  );
+  return candidates.flatMap(({ centerPosition, pitchShift }, index) => {
+    const excerpt = excerpts[index];
+    if (!excerpt) return [];
+    const placement = { centerPosition: centerPosition - excerpt.startPosition, pitchShift };
+    return (
+      verifyPlacement(query, excerpt.recordingId, decodeChunks(excerpt.chunks), placement) ?? []
+    );
+  });
+}
+
+/** Returns the recordings, public or of `ownerId`, that match `query` about equally well, the best first. */
+export function searchIndex(
+  db: Database,
+  query: PreparedQuery,
+  ownerId: string | null,
+): Promise<VerifiedMatch[]> {
+  // One snapshot, because a merge moves recordings to another segment.
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (trx) => {
+      const segments = await findVisibleSegments(trx, ownerId);
+      const verified: VerifiedMatch[] = [];
+      for (const pass of [QUICK_PASS, FULL_PASS]) {
+        verified.push(
+          ...(await verifyCandidates(
+            trx,
+            query,
+            await findSegmentCandidates(trx, segments, query, pass),
+          )),
+        );
+        if (verified.some(isCertain)) break;
+      }
+      return selectBestMatches(verified);
+    });
+}

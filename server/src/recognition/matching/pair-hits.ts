@@ -1,0 +1,122 @@
+import { PITCH_LIMIT, selectStrongestPeaks, type Peak } from '../../fingerprint.ts';
+import type { PreparedQuery } from './prepared-query.ts';
+import { MAX_PITCH_SHIFT } from './speed.ts';
+import {
+  groupIntoBlocks,
+  isInTargetZone,
+  listNearbyPeaks,
+  MAX_DELAY_FRAMES,
+  MAX_INTERVAL_CENTS,
+} from './triplets.ts';
+import { addHit, createHits, type Hits, type Vote } from './voting.ts';
+
+/*
+ * Pairs of peaks survive noise more often than triplets and need no stored index,
+ * but too many of them match by chance for anything larger than an album.
+ */
+const QUERY_PEAK_COUNT = 250;
+const QUERY_PEAKS_PER_BLOCK = 40;
+const REFERENCE_PEAKS_PER_BLOCK = 10;
+const HIT_CAPACITY = 60_000;
+const MAX_VOTES_PER_KEY = 8;
+
+const PITCH_BIN_CENTS = 200;
+const INTERVAL_BIN_CENTS = 20;
+const INTERVAL_ERROR_CENTS = 5;
+const DELAY_BIN_FRAMES = 2;
+const DELAY_ERROR_FRAMES = 0.8;
+const PITCH_BIN_COUNT = PITCH_LIMIT / PITCH_BIN_CENTS;
+const INTERVAL_BIN_COUNT = MAX_INTERVAL_CENTS / INTERVAL_BIN_CENTS + 1;
+const DELAY_BIN_COUNT = (2 * MAX_DELAY_FRAMES) / DELAY_BIN_FRAMES + 1;
+
+/** The range of pitch shifts to search, in cents. */
+export interface PitchShiftRange {
+  minimum: number;
+  maximum: number;
+}
+
+export const FULL_PITCH_SHIFT_RANGE: PitchShiftRange = {
+  minimum: -MAX_PITCH_SHIFT,
+  maximum: MAX_PITCH_SHIFT,
+};
+
+export interface PairCollector {
+  hits: Hits;
+  /** Adds the hits of reference peaks whose time 0 lies at `startPosition` on the timeline. */
+  addReference(peaks: Peak[], startPosition: number): void;
+}
+
+function computeKey(pitch: number, interval: number, delay: number): number {
+  const pitchBin = Math.max(0, Math.min(PITCH_BIN_COUNT - 1, Math.floor(pitch / PITCH_BIN_CENTS)));
+  const delayBin = Math.round((delay + MAX_DELAY_FRAMES) / DELAY_BIN_FRAMES);
+  return (
+    (pitchBin * INTERVAL_BIN_COUNT + Math.round(interval / INTERVAL_BIN_CENTS)) * DELAY_BIN_COUNT +
+    delayBin
+  );
+}
+
+function forEachPair<Member extends Peak>(
+  peaks: Member[],
+  peaksPerBlock: number,
+  visit: (anchor: Member, target: Member) => void,
+): void {
+  const blocks = groupIntoBlocks(peaks, peaksPerBlock);
+  blocks.forEach((anchors, blockIndex) => {
+    const nearbyPeaks = listNearbyPeaks(blocks, blockIndex);
+    for (const anchor of anchors) {
+      for (const target of nearbyPeaks) if (isInTargetZone(anchor, target)) visit(anchor, target);
+    }
+  });
+}
+
+/** Returns the query's pairs as votes, and their indexes under every key that they may have in a reference. */
+function indexQueryPairs(
+  query: PreparedQuery,
+  range: PitchShiftRange,
+): { votes: Vote[]; voteIndexesByKey: Map<number, number[]> } {
+  const votes: Vote[] = [];
+  const voteIndexesByKey = new Map<number, number[]>();
+  forEachPair(
+    selectStrongestPeaks(query.peaks, QUERY_PEAK_COUNT),
+    QUERY_PEAKS_PER_BLOCK,
+    (anchor, target) => {
+      const voteIndex = votes.push({ peaks: [anchor, target], weight: 1 }) - 1;
+      const interval = target.pitch - anchor.pitch;
+      const delay = target.time - anchor.time;
+      for (const pitch of [anchor.pitch - range.maximum, anchor.pitch - range.minimum]) {
+        for (const intervalError of [-INTERVAL_ERROR_CENTS, INTERVAL_ERROR_CENTS]) {
+          for (const delayError of [-DELAY_ERROR_FRAMES, DELAY_ERROR_FRAMES]) {
+            const key = computeKey(pitch, interval + intervalError, delay + delayError);
+            const voteIndexes = voteIndexesByKey.get(key);
+            if (!voteIndexes) voteIndexesByKey.set(key, [voteIndex]);
+            else if (voteIndexes.at(-1) !== voteIndex && voteIndexes.length < MAX_VOTES_PER_KEY)
+              voteIndexes.push(voteIndex);
+          }
+        }
+      }
+    },
+  );
+  return { votes, voteIndexesByKey };
+}
+
+export function createPairCollector(query: PreparedQuery, range: PitchShiftRange): PairCollector {
+  const { votes, voteIndexesByKey } = indexQueryPairs(query, range);
+  const hits = { ...createHits(HIT_CAPACITY), votes };
+
+  return {
+    hits,
+    addReference(peaks, startPosition) {
+      forEachPair(peaks, REFERENCE_PEAKS_PER_BLOCK, (anchor, target) => {
+        const voteIndexes = voteIndexesByKey.get(
+          computeKey(anchor.pitch, target.pitch - anchor.pitch, target.time - anchor.time),
+        );
+        if (!voteIndexes) return;
+        for (const voteIndex of voteIndexes) {
+          const pitchShift = votes[voteIndex].peaks[0].pitch - anchor.pitch;
+          if (pitchShift < range.minimum || pitchShift > range.maximum) continue;
+          addHit(hits, voteIndex, startPosition + Math.floor(anchor.time), pitchShift);
+        }
+      });
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import type { Peak } from '../../fingerprint.ts';
+import { alignQuery } from './alignment.ts';
+import { measureEvidence, type Evidence } from './evidence.ts';
+import type { PreparedQuery } from './prepared-query.ts';
+import { convertPitchShiftToSpeedRatio } from './speed.ts';
+import type { Placement } from './voting.ts';
+
+const MIN_PAIR_COUNT = 16;
+const MIN_LOG_ODDS = 1;
+const CERTAIN_LOG_ODDS = 8;
+/** A recording that pairs this share of the best one's weight holds the same audio. */
+const DUPLICATE_WEIGHT_RATIO = 0.85;
+
+/** A logistic regression on the logarithms of the evidence. `floor` keeps a value near 0 from dominating. */
+const TERMS: { name: keyof Evidence; coefficient: number; floor: number }[] = [
+  { name: 'spread', coefficient: 20.66, floor: 0.3 },
+  { name: 'chanceWeight', coefficient: -11.01, floor: 0.3 },
+  { name: 'strongestShare', coefficient: 3.64, floor: 0.01 },
+  { name: 'referenceWeight', coefficient: 4.34, floor: 0.3 },
+  { name: 'pairWeight', coefficient: -12.26, floor: 0.3 },
+  { name: 'exactPairWeight', coefficient: 6.41, floor: 0.3 },
+];
+const INTERCEPT = -31.14;
+
+export interface VerifiedMatch {
+  recordingId: number;
+  /** The position in the recording, in frames, at the end of the query. */
+  endFrame: number;
+  speedRatio: number;
+  /** That the query was taken from this recording. */
+  logOdds: number;
+  /** See `Evidence.exactPairWeight`. It ranks the placements that are accepted. */
+  weight: number;
+}
+
+function computeMatchLogOdds(evidence: Evidence): number {
+  return TERMS.reduce(
+    (sum, { name, coefficient, floor }) => sum + coefficient * Math.log(evidence[name] + floor),
+    INTERCEPT,
+  );
+}
+
+/** Compares all peaks of the query with those of a recording around `placement`. Returns null for no match. */
+export function verifyPlacement(
+  query: PreparedQuery,
+  recordingId: number,
+  referencePeaks: Peak[],
+  placement: Placement,
+): VerifiedMatch | null {
+  const alignment = alignQuery(query, referencePeaks, placement);
+  if (alignment.pairs.length < MIN_PAIR_COUNT) return null;
+  const evidence = measureEvidence(query, alignment);
+  const logOdds = computeMatchLogOdds(evidence);
+  if (logOdds < MIN_LOG_ODDS) return null;
+
+  const speedRatio = convertPitchShiftToSpeedRatio(alignment.pitchShift);
+  const endFrame = alignment.centerPosition + (speedRatio * query.frameCount) / 2;
+  return { recordingId, endFrame, speedRatio, logOdds, weight: evidence.exactPairWeight };
+}
+
+/** True when a wider search would not find a better recording. */
+export function isCertain({ logOdds }: VerifiedMatch): boolean {
+  return logOdds >= CERTAIN_LOG_ODDS;
+}
+
+/** Returns the best match, followed by the best of each other recording that holds the same audio. */
+export function selectBestMatches(matches: VerifiedMatch[]): VerifiedMatch[] {
+  const ranked = matches.toSorted((a, b) => b.weight - a.weight);
+  return ranked
+    .filter(({ weight }) => weight >= DUPLICATE_WEIGHT_RATIO * ranked[0].weight)
+    .filter(
+      (match, index, all) =>
+        all.findIndex(({ recordingId }) => recordingId === match.recordingId) === index,
+    );
+}
