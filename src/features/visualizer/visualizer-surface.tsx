@@ -8,6 +8,7 @@ import { useRuntime } from '@/runtime/runtime-context';
 
 import { SILENT_SNAPSHOT } from './analysis/audio-snapshot';
 import { createAnimator, type Animator } from './rendering/animator';
+import { fitToPixelCount, MAX_PIXEL_COUNT } from './rendering/render-scale';
 import { createSkiaGraphics, type SkiaGraphics } from './rendering/skia-graphics';
 import type { VisualizerSurfaceProps } from './visualizer-surface-props';
 
@@ -26,8 +27,12 @@ export function VisualizerSurface({
   onError,
 }: VisualizerSurfaceProps): ReactElement {
   const { audioAnalysis } = useRuntime();
-  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
+  const [layout, setLayout] = useState({ width: 0, height: 0 });
   const pixelRatio = PixelRatio.get();
+  // Skia sizes its drawable by the phone's density on a TV too, which would give 11520x6480 at 4K.
+  const { width, height } = fitToPixelCount(layout, MAX_PIXEL_COUNT / pixelRatio ** 2);
+  const transform = [{ scaleX: layout.width / width }, { scaleY: layout.height / height }];
+  const hasArea = layout.width > 0 && layout.height > 0;
   const audio = useSharedValue(SILENT_SNAPSHOT);
   const frame = useSharedValue<SkImage | null>(null);
   const resources = useSharedValue<Resources | null>(null);
@@ -64,21 +69,21 @@ export function VisualizerSurface({
   }, [initialScene, resources]);
 
   useEffect(() => {
-    if (!isRunning) return;
+    if (!isRunning || !hasArea) return;
     const unsubscribe = audioAnalysis.subscribe((snapshot) => audio.set(snapshot));
     frameCallback.setActive(true);
     return () => {
       frameCallback.setActive(false);
       unsubscribe();
     };
-  }, [isRunning, audioAnalysis, audio, frameCallback]);
+  }, [isRunning, hasArea, audioAnalysis, audio, frameCallback]);
 
   return (
     <View
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
     >
-      <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
+      <Canvas style={{ width, height, transform, transformOrigin: 'top left' }} colorSpace="srgb">
         <Image
           image={frame}
           x={0}

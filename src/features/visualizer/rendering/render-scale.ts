@@ -1,7 +1,9 @@
 import type { Size } from './graphics';
 
+export const MAX_PIXEL_COUNT = 4_160_000;
+
 /** Pixel budgets, each half of the next: about 480x270 up to 2720x1530. */
-const PIXEL_BUDGETS = [130_000, 260_000, 520_000, 1_040_000, 2_080_000, 4_160_000];
+const PIXEL_BUDGETS = [130_000, 260_000, 520_000, 1_040_000, 2_080_000, MAX_PIXEL_COUNT];
 const INITIAL_LEVEL = 2;
 const WINDOW_MS = 600;
 /** Mean frame intervals that count as too slow on a 60 Hz and on a 30 Hz screen. */
