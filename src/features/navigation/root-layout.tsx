@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import { ToastHost } from '@/components/ui/toast-host';
+import { EnrollmentSheets } from '@/features/enrollment/enrollment-sheets';
 import { useSetting } from '@/features/settings/use-setting';
 import { TvDisplayHost } from '@/features/tv-display/tv-display-host';
 import { useColors } from '@/hooks/use-colors';
@@ -25,6 +26,7 @@ export function RootLayout(): ReactElement {
         <Stack.Screen name="tv" options={{ animation: 'fade' }} />
       </Stack>
       <TvDisplayHost />
+      <EnrollmentSheets />
       <ToastHost />
       <StatusBar style="auto" />
     </ThemeProvider>
