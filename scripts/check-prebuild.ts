@@ -15,7 +15,6 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
   'RECORD_AUDIO',
-  'VIBRATE',
 ];
 
 interface SceneManifest {
