@@ -111,6 +111,11 @@ it('allows only the configured origins', async () => {
   expect(await getAllowedOrigin('https://other.example')).toBeUndefined();
 });
 
+it('forbids caching of a response', async () => {
+  const { post } = await startServer();
+  await post().send({ text: 'a' }).expect('Cache-Control', 'no-store');
+});
+
 it('logs a request without its install id', async () => {
   const lines: string[] = [];
   const { post } = await startServer(

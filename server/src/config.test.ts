@@ -12,8 +12,9 @@ it.each([
   ['PORT', 'eighty'],
   ['TRUST_PROXY', 'true'],
   ['CORS_ORIGINS', 'example.com'],
+  ['DISCOGS_TOKEN', 'first\nsecond'],
   ['DISCOGS_BASE_URL', 'ftp://example.com'],
-])('names %s when it is %s', (name, value) => {
+])('names %s when it is %j', (name, value) => {
   expect(() => loadConfig({ DATABASE_URL, [name]: value })).toThrow(name);
 });
 

@@ -28,7 +28,12 @@ const environmentSchema = z.object({
   ENROLLMENT_LIMIT_HOURS: positiveInteger.default(3000),
   ENROLLMENT_DAILY_LIMIT_HOURS_PER_IP: positiveInteger.default(240),
   ENROLLMENT_TOTAL_LIMIT_HOURS: positiveInteger.default(50_000),
-  DISCOGS_TOKEN: z.string().optional(),
+  // fetch quotes an invalid header value in its error, which would put the token in the log.
+  DISCOGS_TOKEN: z
+    .string()
+    .trim()
+    .regex(/^[!-~]+$/, 'must hold only printable ASCII characters, without spaces')
+    .optional(),
   DISCOGS_BASE_URL: httpUrl.default('https://api.discogs.com'),
   OPERATOR_CONTACT: z.string().optional(),
   WIKIPEDIA_BASE_URL: httpUrl.default('https://en.wikipedia.org'),

@@ -1,5 +1,5 @@
 import { ConfigError } from './config.ts';
-import { DatabaseConnectionError, getErrorCode } from './db/errors.ts';
+import { DatabaseConnectionError, getErrorCode, isDatabaseUnavailable } from './db/errors.ts';
 
 /** A mistake in the command's arguments. */
 export class UsageError extends Error {}
@@ -7,6 +7,9 @@ export class UsageError extends Error {}
 function describeFailure(error: unknown): unknown {
   if (!(error instanceof Error)) return error;
   if (getErrorCode(error) === 'EADDRINUSE') return `${error.message}. Set PORT to a free port.`;
+  if (isDatabaseUnavailable(error)) {
+    return `PostgreSQL became unavailable (${error.message}). Run the command again.`;
+  }
   const isOperatorError = [ConfigError, DatabaseConnectionError, UsageError].some(
     (errorClass) => error instanceof errorClass,
   );

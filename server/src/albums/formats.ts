@@ -1,16 +1,33 @@
 import type { DiscogsFormat } from '../upstream/discogs-schemas.ts';
 
 const RECORD_FORMAT_NAMES = new Set(['Vinyl', 'Shellac', 'Acetate', 'Flexi-disc', 'Lathe Cut']);
+const PACKAGING_FORMAT_NAMES = new Set(['Box Set', 'All Media']);
+const ALBUM_DESCRIPTIONS = ['LP', 'Album', 'Mini-Album', 'EP', 'Compilation'];
+const SINGLE_DESCRIPTIONS = ['Single', 'Maxi-Single', '7"'];
+const MAX_SINGLE_TRACK_COUNT = 4;
 
 export function isRecordFormat(formatName: string): boolean {
   return RECORD_FORMAT_NAMES.has(formatName);
 }
 
+/** Returns the format name of each disc, in order. A set of files counts as one disc. */
+export function listDiscFormats(formats: DiscogsFormat[]): string[] {
+  return formats
+    .filter(({ name }) => !PACKAGING_FORMAT_NAMES.has(name))
+    .flatMap(({ name, qty }) => Array<string>(name === 'File' ? 1 : qty).fill(name));
+}
+
 /** Counts the discs that play on a turntable. */
 export function countRecords(formats: DiscogsFormat[]): number {
-  return formats
-    .filter((format) => isRecordFormat(format.name))
-    .reduce((count, format) => count + format.qty, 0);
+  return listDiscFormats(formats).filter(isRecordFormat).length;
+}
+
+/** Many 12" singles carry no description but their size, so their few tracks tell. */
+export function isSingle(formats: DiscogsFormat[], trackCount: number): boolean {
+  const descriptions = formats.flatMap((format) => format.descriptions);
+  const hasAny = (names: string[]): boolean => names.some((name) => descriptions.includes(name));
+  if (hasAny(ALBUM_DESCRIPTIONS)) return false;
+  return hasAny(SINGLE_DESCRIPTIONS) || (hasAny(['12"']) && trackCount <= MAX_SINGLE_TRACK_COUNT);
 }
 
 /** Returns text such as "2×Vinyl, LP, Album + CD". */

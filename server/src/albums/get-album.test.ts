@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTrack } from '../../dev/upstream/discogs-data.ts';
+import { createTrack, VINYL_LP } from '../../dev/upstream/discogs-data.ts';
 import { indexAlbum } from '../../test/albums/album-server.ts';
 import { CD, createRelease, createRows } from '../../test/albums/factories.ts';
 import { startServerForTest } from '../../test/albums/start-for-test.ts';
@@ -61,6 +61,15 @@ describe('album ids', () => {
     ];
     const { client } = await startServerForTest({ releases });
     expect((await client.get('/albums/master-5')).body.sourceId).toBe(11);
+  });
+
+  it('resolves a master to a retail pressing before an earlier test pressing', async () => {
+    const testPressing = { ...VINYL_LP, descriptions: ['LP', 'Test Pressing'] };
+    const releases = [CD, testPressing, VINYL_LP].map((format, index) =>
+      createRelease({ id: 10 + index, master_id: 5, formats: [format] }),
+    );
+    const { client } = await startServerForTest({ releases });
+    expect((await client.get('/albums/master-5')).body.sourceId).toBe(12);
   });
 
   it('resolves a master without vinyl to its main release', async () => {

@@ -1,4 +1,4 @@
-import type { DiscogsRelease } from '../upstream/discogs-schemas.ts';
+import type { DiscogsMaster, DiscogsRelease } from '../upstream/discogs-schemas.ts';
 import { formatArtists } from './names.ts';
 import type { Attribution } from './schemas.ts';
 import { parseTracklist, type Tracklist } from './tracklist/parse-tracklist.ts';
@@ -13,11 +13,9 @@ export function getReleaseArtist(release: Pick<DiscogsRelease, 'artists'>): stri
   return formatArtists(release.artists) || 'Unknown Artist';
 }
 
-/** Takes a release or a master. */
-export function getReleaseTracklist(
-  release: Pick<DiscogsRelease, 'artists' | 'tracklist'>,
-): Tracklist {
-  return parseTracklist(release.tracklist, getReleaseArtist(release));
+export function getReleaseTracklist(release: DiscogsRelease | DiscogsMaster): Tracklist {
+  const formats = 'formats' in release ? release.formats : [];
+  return parseTracklist(release.tracklist, getReleaseArtist(release), formats);
 }
 
 export function getCoverUrl({ images }: DiscogsRelease): string | undefined {

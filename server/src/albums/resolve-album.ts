@@ -3,7 +3,7 @@ import type { Context } from '../context.ts';
 import { HttpError } from '../http/errors.ts';
 import type { Cached } from '../upstream/cache.ts';
 import type { DiscogsClient } from '../upstream/discogs-client.ts';
-import type { DiscogsRelease } from '../upstream/discogs-schemas.ts';
+import type { DiscogsRelease, DiscogsVersion } from '../upstream/discogs-schemas.ts';
 import { catchUpstreamError, UpstreamError } from '../upstream/errors.ts';
 import type { Priority } from '../upstream/request-budget.ts';
 import { countRecords, isRecordFormat, parseYear } from './formats.ts';
@@ -12,6 +12,8 @@ import { getDiscogsAlbumId, getReleaseArtist, getReleaseTracklist } from './rele
 import type { ListedTrack } from './tracklist/parse-tracklist.ts';
 
 const MAX_VERSION_ATTEMPT_COUNT = 4;
+/** Pressings that often come first by date, and that few collectors own. */
+const RARE_FORMAT_PATTERN = /\b(?:Test Pressing|Promo|Unofficial Release|Sampler|Single Sided)\b/;
 
 export interface AlbumRequest {
   albumId: string;
@@ -64,8 +66,10 @@ async function* listCandidateIds(
     { isVinylOnly: true, page: 1 },
     priority,
   );
+  const getRank = ({ format }: DiscogsVersion): number => Number(RARE_FORMAT_PATTERN.test(format));
   yield* versions
     .filter((version) => version.major_formats.some(isRecordFormat))
+    .sort((a, b) => getRank(a) - getRank(b))
     .slice(0, MAX_VERSION_ATTEMPT_COUNT)
     .map((version) => version.id);
 }

@@ -20,6 +20,8 @@ export type Tables = ArtworkTables &
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** With the system's default of two hours, a host that vanished would block the pool that long. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export function createDatabase(config: Config, logger: Logger): Database {
   const pool = new pg.Pool({
@@ -27,6 +29,7 @@ export function createDatabase(config: Config, logger: Logger): Database {
     max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
 
   // Without listeners a PostgreSQL restart ends the process. The pool reports only idle clients,

@@ -1,7 +1,8 @@
 const SOCKET_ERROR_CODE =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/;
-// SQLSTATE: connection exception, insufficient resources, server shutting down or starting up.
-const UNAVAILABLE_SQL_STATE = /^(08...|53...|57P0.)$/;
+// SQLSTATE: connection exception, insufficient resources, operator intervention (such as a
+// shutdown), I/O error, deadlock, and a read-only standby during a failover.
+const UNAVAILABLE_SQL_STATE = /^(08...|53...|57...|58...|40P01|25006)$/;
 // node-postgres gives these errors no code.
 const DRIVER_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;

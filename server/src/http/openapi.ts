@@ -22,7 +22,7 @@ function describeSuccess({ response, contentType }: RouteDeclaration): ResponseC
 function describeErrors(route: RouteDeclaration): Record<string, ResponseConfig> {
   const descriptions = {
     400: 'The request is invalid',
-    ...(route.body && { 413: 'The body is too large' }),
+    ...(route.body && { 413: 'The body is too large', 415: 'The body is not application/json' }),
     429: 'Too many requests',
     503: 'The database is unavailable',
     ...route.errors,

@@ -83,6 +83,14 @@ function parseInput(name: string, schema: z.ZodType | undefined, value: unknown)
   throw new HttpError(400, 'invalid_request', descriptions.join('; '));
 }
 
+const requireJsonContentType: RequestHandler = (request, _response, next) => {
+  // `is` returns null for a request without a body, which the route's schema then reports.
+  if (request.is('json') === false && request.get('Content-Length') !== '0') {
+    throw new HttpError(415, 'unsupported_media_type', 'Content-Type must be application/json.');
+  }
+  next();
+};
+
 function createHandler(route: Route): RequestHandler {
   return async (request, response) => {
     response.status(getSuccessStatus(route));
@@ -109,7 +117,7 @@ export function createRouter(routes: Route[]): Router {
       route.path.replaceAll(/\{(\w+)\}/g, ':$1'),
       ...(route.isPublic ? [] : [requireInstallId]),
       ...(route.rateLimits ?? []).map(createRateLimiter),
-      ...(route.body ? [express.json({ limit })] : []),
+      ...(route.body ? [requireJsonContentType, express.json({ limit })] : []),
       createHandler(route),
     );
   }

@@ -4,7 +4,7 @@ import type { Credit, CreditGroup } from './schemas.ts';
 const GROUP_PATTERNS: [CreditGroup, RegExp][] = [
   [
     'other',
-    /\b(?:art|artwork|design|designer(?<!sound designer)|photo\w*|illustrat\w*|paint\w*|draw\w*|cover|sleeve|layout|typograph\w*|graphics?|logo|lettering|calligraphy|notes|booklet|manage\w*|coordinat\w*|a&r|a and r|legal|booking|promotion|marketing|public relations|advisor|consultant|contractor|copyist|research|translated|concept|creative|crew|equipment|make-up|hair|stylist|model|film|video|camera|cinematograph\w*|animation|lighting|choreograph\w*|supervis\w*|compiled|curated|commissioned|administrator|presenter|interview\w*|editor|thanks|other)\b/i,
+    /\b(?:art|artwork|design|designer(?<!sound designer)|photo\w*|illustrat\w*|paint\w*|draw\w*|cover|sleeve|layout|typograph\w*|graphics?|logo|lettering|calligraphy|notes|booklet|manage\w*|coordinat\w*|a&r|a and r|legal|booking|promotion|marketing|public relations|advisor|consultant|contractor|copyist|research|translated|concept|creative|crew|equipment|make-up|hair|stylist|model|film|video|camera|cinematograph\w*|animation|lighting|choreograph\w*|supervis\w*|compiled|curated|commissioned|administrator|presenter|interview\w*|editor|lithography|assemblage|artist|grooming|costume|merchandising|accounting|librarian|coach|builder|luthier|tuner|script|screenwriter|proofread\w*|collected|thanks|other)\b/i,
   ],
   ['producer', /produc|\brealization\b/i],
   [
@@ -17,7 +17,7 @@ const GROUP_PATTERNS: [CreditGroup, RegExp][] = [
   ],
 ];
 const NON_INSTRUMENT_PATTERN =
-  /\b(?:featuring|guest|band|ensemble|orchestra|conductor|leader|concertmaster|chorus master|directed|director|performer|musician|soloist|accompanied|actor|programmed|narrator|read by)\b/i;
+  /\b(?:featuring|guest|band|ensemble|orchestra|conductor|leader|concertmaster|chorus master|directed|director|performer|musician|soloist|accompanied|actor|programmed|narrator|read by|hosted|commentator|dancer|assistance)\b/i;
 
 /** Splits on commas outside brackets: "Arranged By, Conductor [Strings, Horns]" is two roles. */
 function splitRoles(text: string): string[] {

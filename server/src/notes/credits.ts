@@ -1,6 +1,7 @@
 import { cleanName } from '../albums/names.ts';
 import type { ListedTrack, Tracklist } from '../albums/tracklist/parse-tracklist.ts';
 import { formatTrackPosition } from '../albums/tracklist/position.ts';
+import { groupBy } from '../group-by.ts';
 import type { DiscogsArtist, DiscogsRelease } from '../upstream/discogs-schemas.ts';
 import { parseRoles } from './credit-roles.ts';
 import { CREDIT_GROUPS, type Credit } from './schemas.ts';
@@ -20,11 +21,15 @@ function listScopedArtists(release: DiscogsRelease, tracklist: Tracklist): Scope
     trackPositions: resolveRanges(artist.tracks),
     printedScope: [artist.tracks],
   }));
+  const groupsByRow = groupBy(
+    tracklist.groups.flatMap((group) => group.rows.map((row) => ({ row, group }))),
+    ({ row }) => row,
+  );
   const rowArtists = release.tracklist
     .flatMap((row) => [row, ...row.sub_tracks])
     .filter((row) => row.extraartists.length > 0)
     .flatMap((row) => {
-      const groups = tracklist.groups.filter((group) => group.rows.includes(row));
+      const groups = groupsByRow.get(row)?.map(({ group }) => group) ?? [];
       const trackPositions = groups.flatMap((group) => group.trackPosition ?? []);
       const printedScope = groups.flatMap(({ position }) =>
         position ? formatTrackPosition(position) : [],

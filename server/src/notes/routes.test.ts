@@ -54,6 +54,23 @@ describe('GET /albums/{id}/notes', () => {
     });
   });
 
+  it.each([['7"'], ['12"']])(
+    'gives a %s single no story of the album that shares its title',
+    async (size) => {
+      const formats = [{ name: 'Vinyl', qty: '1', descriptions: [size] }];
+      expect((await getNotes({ releases: [createRelease({ formats })] })).albumStory).toBeNull();
+    },
+  );
+
+  it.each([
+    { name: 'The Ada Lark Quintet' },
+    { name: 'Ada Lark And Her Orchestra' },
+    { name: 'Adelheid Lerche', anv: 'Ada Lark' },
+  ])('finds the story of an album that Discogs credits to $name', async (artist) => {
+    const notes = await getNotes({ releases: [createRelease({ artists: [artist] })] });
+    expect(notes.albumStory).toBe(ALBUM_STORY);
+  });
+
   it('gives the stories with their articles and licence', async () => {
     expect(await getNotes()).toMatchObject({
       albumStory: ALBUM_STORY,

@@ -1,3 +1,4 @@
+import { isSingle } from '../albums/formats.ts';
 import { cleanName, isVariousArtists } from '../albums/names.ts';
 import type { ResolvedAlbum } from '../albums/resolve-album.ts';
 import { stripEditionQualifiers } from '../albums/title-matching.ts';
@@ -12,6 +13,8 @@ const STORY_TTL_MS = 7 * 24 * 60 * 60 * 1000;
 /** Bounds the requests that one box set can make. */
 const MAX_SONG_COUNT = 40;
 const PLACEHOLDER_TITLE_PATTERN = /^(?:untitled|track \d+)$/i;
+const ENSEMBLE_PATTERN =
+  /^(?:The )?(?!The )(\S+ \S+) (?:Trio|Quartet|Quintet|Sextet|Septet|Octet|Band|Group|Orchestra|Experience|(?:And|&) (?:His|Her|The) .+)$/i;
 
 export interface Stories {
   albumStory: Story | null;
@@ -24,9 +27,17 @@ function getLookupTitle(title: string): string {
   return stripEditionQualifiers(title.split(' = ')[0] ?? title);
 }
 
+/** Wikipedia often credits "The Ada Lark Quintet" or "Ada Lark And Her Orchestra" to the leader. */
+function findLeaderName(artist: string): string[] {
+  return ENSEMBLE_PATTERN.exec(artist)?.slice(1) ?? [];
+}
+
 function listArtists({ artist, release }: ResolvedAlbum): string[] {
-  const members = release?.artists.map(({ name }) => cleanName(name)) ?? [];
-  return [...new Set([artist, ...members])].filter(Boolean);
+  const members = release?.artists ?? [];
+  const names = [artist, ...members.map(({ name }) => cleanName(name))];
+  // A one-word variation, such as a surname, could name somebody else.
+  const variations = members.map(({ anv }) => anv).filter((anv) => anv.includes(' '));
+  return [...new Set([...names, ...variations, ...names.flatMap(findLeaderName)])].filter(Boolean);
 }
 
 /** A reissue's own year would reject the album's article, so only the master's year counts. */
@@ -82,8 +93,11 @@ export async function lookUpStories(
   }
 
   const fillStories = async (): Promise<void> => {
-    const subject = await getAlbumSubject(context, album);
-    stories.albumStory = await getCached(subject, () => findAlbumStory(wikipedia, subject));
+    // An album article with a single's title is about the album that the song is taken from.
+    if (!isSingle(album.release?.formats ?? [], album.tracks.length)) {
+      const subject = await getAlbumSubject(context, album);
+      stories.albumStory = await getCached(subject, () => findAlbumStory(wikipedia, subject));
+    }
     const songs = listSongSubjects(album, credits);
     stories.songStories = await getCached(songs, () => findSongStories(wikipedia, songs));
     stories.isComplete = true;

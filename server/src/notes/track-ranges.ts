@@ -28,7 +28,9 @@ function createGroupLookup({ groups }: Tracklist): GroupLookup {
     groups.forEach((group, index) => {
       for (const label of new Set(getLabels(group).map((text) => normalizeLabel(text ?? '')))) {
         if (label === '' || reservedLabels.has(label)) continue;
-        lookup.set(label, [...(lookup.get(label) ?? []), index]);
+        const indexes = lookup.get(label) ?? [];
+        indexes.push(index);
+        lookup.set(label, indexes);
       }
     });
   }

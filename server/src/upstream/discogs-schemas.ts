@@ -7,13 +7,14 @@ const textSchema = z
   .nullish()
   .transform((text) => removeUnstorableCharacters(text ?? '').trim());
 
-const idSchema = z.int().positive();
+const MAX_DISC_COUNT = 1000;
 
-/** Discogs writes an unknown year or a missing master as 0. */
-const optionalNumberSchema = z
-  .int()
-  .nullish()
-  .transform((value) => (value && value > 0 ? value : null));
+// Ids and years are stored in `integer` columns.
+const idSchema = z.int32().positive();
+
+// Discogs writes a missing master or an unknown year as 0.
+const optionalIdSchema = idSchema.nullable().catch(null);
+const yearSchema = z.int().min(1).max(9999).nullable().catch(null);
 
 function createListSchema<Item extends z.ZodType>(itemSchema: Item): z.ZodType<z.output<Item>[]> {
   return z
@@ -43,7 +44,7 @@ const trackSchema = subTrackSchema.extend({ sub_tracks: createListSchema(subTrac
 
 const formatSchema = z.object({
   name: textSchema,
-  qty: z.coerce.number().int().min(1).catch(1),
+  qty: z.coerce.number().int().min(1).max(MAX_DISC_COUNT).catch(1),
   descriptions: createListSchema(textSchema),
   text: textSchema,
 });
@@ -51,7 +52,7 @@ const formatSchema = z.object({
 const commonFields = {
   id: idSchema,
   title: textSchema.pipe(z.string().min(1)),
-  year: optionalNumberSchema,
+  year: yearSchema,
   artists: createListSchema(artistSchema),
   tracklist: createListSchema(trackSchema),
   images: createListSchema(z.object({ type: textSchema, uri: textSchema })),
@@ -60,7 +61,7 @@ const commonFields = {
 export const releaseSchema = z.object({
   ...commonFields,
   uri: textSchema,
-  master_id: optionalNumberSchema,
+  master_id: optionalIdSchema,
   country: textSchema,
   released: textSchema,
   notes: textSchema,
@@ -77,7 +78,7 @@ export const releaseSchema = z.object({
   ),
 });
 
-export const masterSchema = z.object({ ...commonFields, main_release: optionalNumberSchema });
+export const masterSchema = z.object({ ...commonFields, main_release: optionalIdSchema });
 
 const paginationSchema = z.object({ pages: z.int() }).catch({ pages: 1 });
 
@@ -102,7 +103,7 @@ const searchHitSchema = z.object({
   id: idSchema,
   type: textSchema,
   title: textSchema,
-  master_id: optionalNumberSchema,
+  master_id: optionalIdSchema,
   year: z.coerce.string().catch(''),
   format: createListSchema(textSchema),
   label: createListSchema(textSchema),

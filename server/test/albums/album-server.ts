@@ -1,4 +1,5 @@
 import type { Request, RequestHandler, Response } from 'express';
+import type { Logger } from 'pino';
 import type { StandInRelease } from '../../dev/upstream/discogs-data.ts';
 import { createDiscogsStandIn } from '../../dev/upstream/discogs-stand-in.ts';
 import { serveOnLoopback } from '../../dev/upstream/index.ts';
@@ -51,6 +52,7 @@ interface AlbumServerOptions {
   releases?: StandInRelease[];
   articles?: StandInArticle[];
   config?: Partial<Config>;
+  logger?: Logger;
 }
 
 /** The real app, whose clients point at stand-ins on the loopback interface. */
@@ -58,12 +60,14 @@ export async function startAlbumServer({
   releases = [],
   articles = [],
   config,
+  logger,
 }: AlbumServerOptions = {}) {
   const discogs = await startRecordedStandIn(createDiscogsStandIn(releases, null));
   const wikipedia = await startRecordedStandIn(createWikipediaStandIn(articles, null));
   const clock = createTestClock();
   const server = await startTestServer({
     clock,
+    logger,
     config: {
       discogsBaseUrl: discogs.url,
       discogsToken: 'test-token',

@@ -3,6 +3,7 @@ import { parseDuration, sumDurations } from './duration.ts';
 import {
   createPositionNormalizer,
   formatTrackPosition,
+  isSideTitle,
   parsePosition,
   parseRomanNumeral,
   type Position,
@@ -95,7 +96,8 @@ function hasOwnPosition(child: Row, siblings: Row[], isSidedList: boolean): bool
   const isMovementList =
     siblings.length > 1 &&
     siblings.every(({ source }) => parseRomanNumeral(source.position.replace(/\.$/, '')));
-  return !isMovementList && !(isSidedList && child.position.medium === 'unknown');
+  const isPlainNumber = child.position.medium === 'unknown' && child.position.disc === '';
+  return !isMovementList && !(isSidedList && isPlainNumber);
 }
 
 function groupIndexRow(indexRow: Row, children: Row[], isSidedList: boolean): RowGroup[] {
@@ -120,24 +122,26 @@ function groupIndexRow(indexRow: Row, children: Row[], isSidedList: boolean): Ro
 }
 
 /** Under an index row "B.1" is a part of side B, unless the other tracks are numbered that way too. */
-function markDottedPart(child: Row, tracklist: DiscogsTrack[]): Row {
+function markDottedPart(child: Row, hasDottedTracks: boolean): Row {
   const part = DOTTED_SIDE_PATTERN.exec(child.source.position)?.[1];
-  const hasDottedTracks = tracklist.some((row) => DOTTED_SIDE_PATTERN.test(row.position));
   if (!part || !child.position || hasDottedTracks) return child;
   return { ...child, position: { ...child.position, number: null, part: part.toLowerCase() } };
 }
 
-/** Old recordings have no `type_`; their headings are the rows without position or duration. */
-function isHeading(row: DiscogsSubTrack, tracklist: DiscogsTrack[]): boolean {
-  if (row.type_ !== '') return row.type_ === 'heading';
-  return !row.position && !row.duration && tracklist.some((other) => other.position !== '');
+/** Takes a row without children. Old responses have no `type_`, and old entries type a heading as a track. */
+function isHeading(row: DiscogsSubTrack, hasPositions: boolean): boolean {
+  if (row.type_ === 'heading') return true;
+  if (row.position || row.duration) return false;
+  return row.type_ === 'track' ? isSideTitle(row.title) : hasPositions;
 }
 
 /** Turns a Discogs tracklist into one group for each track, on every medium. */
 export function groupRows(tracklist: DiscogsTrack[]): RowGroup[] {
-  const hasIndexRows = tracklist.some((row) => row.sub_tracks.length > 0);
+  const positions = tracklist.map((row) => row.position).filter(Boolean);
+  const childPositions = tracklist.flatMap((row) => row.sub_tracks.map((child) => child.position));
+  // Children alone reveal no scheme: "I, II" or "1.1, 1.2" are then the parts of their index row.
   const normalizePosition = createPositionNormalizer(
-    hasIndexRows ? [] : tracklist.map((row) => row.position),
+    positions.length > 1 ? [...positions, ...childPositions] : [],
   );
   const parseRow = (source: DiscogsSubTrack): Row => ({
     source,
@@ -145,6 +149,7 @@ export function groupRows(tracklist: DiscogsTrack[]): RowGroup[] {
     durationMs: parseDuration(source.duration),
   });
   const isSidedList = tracklist.some((row) => parseRow(row).position?.side);
+  const hasDottedTracks = positions.some((position) => DOTTED_SIDE_PATTERN.test(position));
 
   const groups: RowGroup[] = [];
   let headingRows: DiscogsSubTrack[] = [];
@@ -162,9 +167,9 @@ export function groupRows(tracklist: DiscogsTrack[]): RowGroup[] {
       flushFlatRows();
       const children = row.sub_tracks
         .filter((child) => child.type_ !== 'heading')
-        .map((child) => markDottedPart(parseRow(child), tracklist));
+        .map((child) => markDottedPart(parseRow(child), hasDottedTracks));
       appendGroups(groupIndexRow(parseRow(row), children, isSidedList));
-    } else if (isHeading(row, tracklist)) {
+    } else if (isHeading(row, positions.length > 0)) {
       flushFlatRows();
       headingRows = [row];
     } else {

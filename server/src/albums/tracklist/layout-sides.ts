@@ -4,6 +4,7 @@ import { countRecords, isRecordFormat } from '../formats.ts';
 import type { Side } from '../schemas.ts';
 import { sumDurations } from './duration.ts';
 import type { ListedTrack } from './parse-tracklist.ts';
+import { getSideLabel } from './position.ts';
 
 const MINUTE_MS = 60_000;
 const TYPICAL_TRACK_MS = 4 * MINUTE_MS;
@@ -22,21 +23,31 @@ function getTypicalSideMs(formats: DiscogsFormat[]): number {
   return 9 * MINUTE_MS;
 }
 
-function estimateDurationMs(
-  track: ListedTrack,
-  tracks: ListedTrack[],
-  formats: DiscogsFormat[],
-): number {
-  if (track.durationHintMs) return track.durationHintMs;
-  const knownMs = tracks.flatMap((other) => other.durationMs ?? []).sort((a, b) => a - b);
-  const medianMs = knownMs[Math.floor(knownMs.length / 2)];
-  if (medianMs && knownMs.length * 2 >= tracks.length) return medianMs;
-  if (track.sideLabel === null) return TYPICAL_TRACK_MS;
+/** Returns the median duration when at least half of `tracks` are timed. */
+function getMedianMs(tracks: ListedTrack[]): number | null {
+  const knownMs = tracks.flatMap((track) => track.durationMs ?? []).sort((a, b) => a - b);
+  return knownMs.length * 2 >= tracks.length ? knownMs[Math.floor(knownMs.length / 2)] : null;
+}
 
-  const sideTracks = tracks.filter((other) => other.sideLabel === track.sideLabel);
-  const untimedCount = sideTracks.filter((other) => other.durationMs === null).length;
+/** Shares what the timed tracks leave of a typical side among the untimed ones. */
+function getSideShareMs(sideTracks: ListedTrack[], formats: DiscogsFormat[]): number {
+  const untimedCount = sideTracks.filter((track) => track.durationMs === null).length;
   const shareMs = (getTypicalSideMs(formats) - sumDurations(sideTracks)) / untimedCount;
   return Math.max(MIN_ESTIMATE_MS, Math.round(shareMs / 1000) * 1000);
+}
+
+function estimateDurations(tracks: ListedTrack[], formats: DiscogsFormat[]): TimedTrack[] {
+  const medianMs = getMedianMs(tracks);
+  const tracksBySide = groupBy(tracks, (track) => track.sideLabel);
+  const estimateMs = ({ durationHintMs, sideLabel }: ListedTrack): number =>
+    durationHintMs ||
+    medianMs ||
+    (sideLabel ? getSideShareMs(tracksBySide.get(sideLabel) ?? [], formats) : TYPICAL_TRACK_MS);
+  return tracks.map((track) => ({
+    ...track,
+    durationMs: track.durationMs ?? estimateMs(track),
+    isDurationEstimated: track.durationMs === null,
+  }));
 }
 
 /** Cuts `tracks` into at most `sideCount` runs, each at the boundary nearest to an equal share. */
@@ -56,18 +67,10 @@ function splitEvenly(tracks: TimedTrack[], sideCount: number): TimedTrack[][] {
   ];
 }
 
-/** Returns "A" to "Z", then "AA", "AB" and so on. */
-function getSideLabel(sideIndex: number): string {
-  const letter = String.fromCharCode(65 + (sideIndex % 26));
-  return sideIndex < 26 ? letter : getSideLabel(Math.floor(sideIndex / 26) - 1) + letter;
-}
-
 function splitUnsided(tracks: TimedTrack[], recordCount: number): TimedTrack[][] {
   const discs = [...groupBy(tracks, (track) => track.disc).values()];
   const isInDiscOrder = discs.flat().every((track, index) => track === tracks[index]);
   if (discs.length === 1 || !isInDiscOrder) return splitEvenly(tracks, 2 * (recordCount || 1));
-  // One record numbered "1-1 … 2-4" counts its sides, not its discs.
-  if (discs.length === 2 * recordCount) return discs;
   return discs.flatMap((discTracks) => splitEvenly(discTracks, 2));
 }
 
@@ -91,11 +94,7 @@ function createSide(label: string, tracks: TimedTrack[]): Side {
 /** Estimates the missing durations and arranges `tracks` on sides. */
 export function layoutSides(tracks: ListedTrack[], formats: DiscogsFormat[]): Side[] {
   if (tracks.length === 0) return [];
-  const timedTracks = tracks.map((track) => ({
-    ...track,
-    durationMs: track.durationMs ?? estimateDurationMs(track, tracks, formats),
-    isDurationEstimated: track.durationMs === null,
-  }));
+  const timedTracks = estimateDurations(tracks, formats);
   if (tracks.every((track) => track.sideLabel !== null)) {
     const sides = groupBy(timedTracks, (track) => track.sideLabel ?? '');
     return [...sides].map(([label, sideTracks]) => createSide(label, sideTracks));

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
+  createHeading,
   createTrack,
   formatDuration,
   VINYL_LP,
@@ -60,6 +61,11 @@ describe('printed sides', () => {
     ['a row out of order', 'A1 B1 A2', 'A:2 B:1'],
     ['a numbered CD beside the record', '1-1 1-2 A1 B1 BR1-1', 'A:1 B:1'],
     ['a cassette beside the record', 'A1 B1 MC-A1 MC-B1', 'A:1 B:1'],
+    ['a bonus single that restarts at A', 'A1 A2 B1 A B', 'A:2 B:1 A (2):1 B (2):1'],
+    ['a box of singles', '1A 1B 2A 2B', 'A:1 B:1 A (2):1 B (2):1'],
+    ['disc numbers before the letters', '1A1 1A2 1B1 2C1', 'A:2 B:1 C:1'],
+    ['a download beside the record', 'A1 B1 Download1', 'A:1 B:1'],
+    ['a track labelled as hidden', 'A1 B1 Hidden', 'A:1 B:2'],
     ['a hidden track without a position', 'A1 B1 =0:30', 'A:1 B:2'],
   ])('reads %s', (_kind, rows, expected) => {
     expect(summarizeSides(rows)).toBe(expected);
@@ -67,6 +73,18 @@ describe('printed sides', () => {
 
   it('takes an untyped row without position or duration for a heading', () => {
     const rows = createRows('# A B').map((row) => ({ ...row, type_: undefined }));
+    expect(summarizeSides(rows)).toBe('A:1 B:1');
+  });
+
+  it.each<[string, RawTrack]>([
+    ['an index row without children', { ...createTrack('', 'Part One'), type_: 'index' }],
+    ['a side title that is typed as a track', createTrack('', 'Side One')],
+  ])('takes %s for a heading', (_kind, row) => {
+    expect(summarizeSides([row, ...createRows('A B')])).toBe('A:1 B:1');
+  });
+
+  it("keeps a bundled CD's first work off the last side", () => {
+    const rows = [...createRows('A B'), createIndexRow('Sonata', '', '2-1 2-2')];
     expect(summarizeSides(rows)).toBe('A:1 B:1');
   });
 
@@ -142,11 +160,30 @@ describe('tracklists without sides', () => {
     ['two CDs', '1-1 1-2 2-1 2-2', [CD], 'A:1 B:1 C:1 D:1'],
     ['two CDs numbered with dots', '1.1 1.2 2.1 2.2', [CD], 'A:1 B:1 C:1 D:1'],
     ['a CD with a DVD', 'CD-1 CD-2 DVD-1', [CD], 'A:1 B:1'],
-    ['a word among numbers', '1 2 3 Hidden', [CD], 'A:2 B:2'],
+    ['a word among numbers', '1 2 3 Outro', [CD], 'A:2 B:2'],
     ['a numbered double LP', '1 2 3 4 5 6 7 8', [{ ...VINYL_LP, qty: '2' }], 'A:2 B:2 C:2 D:2'],
+    ['a hidden track among numbers', '1 2 3 Hidden', [CD], 'A:2 B:2'],
+    ['discs named by a word', 'Disc1-1 Disc1-2 Disc2-1 Disc2-2', [CD], 'A:1 B:1 C:1 D:1'],
+    ['a CD with a data track', '1 2 CD-ROM', [CD], 'A:1 B:1'],
+    ['a numbered LP with a CD', '1 2 CD1 CD2', [VINYL_LP, CD], 'A:1 B:1'],
+    ['a CD and an LP that are numbered as discs', '1-1 2-1 2-2 2-3 2-4', [CD, VINYL_LP], 'A:2 B:2'],
+    ['numbers that restart on the other side', '1 2 3 1', [VINYL_LP], 'A:3 B:1'],
     ['one LP with numbered sides', '1-1 1-2 1-3 2-1', [VINYL_LP], 'A:3 B:1'],
   ])('lays out %s', (_kind, rows, formats, expected) => {
     expect(summarizeSides(rows, formats)).toBe(expected);
+  });
+
+  it('takes the sides from headings that name them', () => {
+    const rows = [
+      ...[createHeading('Side One'), ...createRows('1 2 3')],
+      ...[createHeading('Side Two: Night'), ...createRows('4')],
+    ];
+    expect(summarizeSides(rows)).toBe('A:3 B:1');
+  });
+
+  it('reads dotted numbers as discs beside an index row', () => {
+    const rows = [...createRows('1.1 1.2'), createIndexRow('Sonata', '', '2.1 2.2')];
+    expect(summarizeSides(rows, [CD])).toBe('A:1 B:1 C:1 D:1');
   });
 });
 

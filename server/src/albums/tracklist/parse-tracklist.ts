@@ -1,7 +1,11 @@
-import type { DiscogsTrack } from '../../upstream/discogs-schemas.ts';
+import { groupBy } from '../../group-by.ts';
+import type { DiscogsFormat, DiscogsTrack } from '../../upstream/discogs-schemas.ts';
+import { countRecords } from '../formats.ts';
 import { formatArtists } from '../names.ts';
 import { groupRows, type RowGroup } from './group-rows.ts';
-import { formatTrackPosition, type Position } from './position.ts';
+import { selectPlayableGroups } from './playable-groups.ts';
+import { formatTrackPosition } from './position.ts';
+import { getSideLabels } from './side-labels.ts';
 
 /** A track before its duration is resolved and its side is laid out. */
 export interface ListedTrack {
@@ -23,72 +27,20 @@ export interface Tracklist {
   groups: (RowGroup & { trackPosition: number | null })[];
 }
 
-interface PlacedGroup {
-  group: RowGroup;
-  /** The group's own position or, for a hidden track, its neighbour's. */
-  location: Position | null;
-}
-
-const PLAYABLE_RULES_BEST_FIRST: ((location: Position | null) => boolean)[] = [
-  (location) => location?.medium === 'record' && location.side !== null,
-  (location) => location?.medium === 'record',
-  (location) => location?.medium !== 'video',
-];
-
-function placeGroups(groups: RowGroup[]): PlacedGroup[] {
-  let location = groups.find((group) => group.position)?.position ?? null;
-  return groups.map((group) => {
-    location = group.position ?? location;
-    return { group, location };
-  });
-}
-
-function selectPlayable(placedGroups: PlacedGroup[]): PlacedGroup[] {
-  // A word such as "Hidden" in a numbered list is not a side: a record starts with one.
-  const isNumberedWithStrayWords =
-    placedGroups[0]?.location?.medium === 'unknown' &&
-    placedGroups.every(({ location }) => !location?.side || location.side.length > 2);
-  if (isNumberedWithStrayWords) {
-    return placedGroups
-      .filter(({ location }) => location?.medium !== 'video')
-      .map(({ group, location }) => ({ group, location: location && { ...location, side: null } }));
-  }
-  for (const isPlayable of PLAYABLE_RULES_BEST_FIRST) {
-    const playable = placedGroups.filter(({ location }) => isPlayable(location));
-    if (playable.length > 0) return playable;
-  }
-  return placedGroups;
-}
-
-/** Labels each group's side. A box set whose second disc restarts at A1 gets "A (2)". */
-function labelSides(placedGroups: PlacedGroup[]): (string | null)[] {
-  if (placedGroups.some(({ location }) => !location?.side)) return placedGroups.map(() => null);
-  const sides = new Map<string, { useCount: number; numbers: Set<number | null> }>();
-  let previousSide = '';
-  return placedGroups.map(({ location }) => {
-    const label = location?.side ?? '';
-    const number = location?.number ?? null;
-    const side = sides.get(label) ?? { useCount: 1, numbers: new Set() };
-    if (label !== previousSide && side.numbers.has(number)) {
-      side.useCount += 1;
-      side.numbers.clear();
-    }
-    side.numbers.add(number);
-    sides.set(label, side);
-    previousSide = label;
-    return side.useCount > 1 ? `${label} (${side.useCount})` : label;
-  });
-}
-
-/** Lists the tracks that play on the record, side by side. */
-export function parseTracklist(rows: DiscogsTrack[], albumArtist: string): Tracklist {
+/** Lists the tracks that play on the record, side by side. A master has no `formats`. */
+export function parseTracklist(
+  rows: DiscogsTrack[],
+  albumArtist: string,
+  formats: DiscogsFormat[],
+): Tracklist {
   const groups = groupRows(rows);
-  const playable = selectPlayable(placeGroups(groups));
-  const sideLabels = labelSides(playable);
-  const sideOrder = [...new Set(sideLabels)];
-  const ordered = playable
-    .map((placed, index) => ({ ...placed, sideLabel: sideLabels[index] ?? null }))
-    .sort((a, b) => sideOrder.indexOf(a.sideLabel) - sideOrder.indexOf(b.sideLabel));
+  const playable = selectPlayableGroups(groups, formats);
+  const sideLabels = getSideLabels(playable, countRecords(formats));
+  const labelled = playable.map((located, index) => ({
+    ...located,
+    sideLabel: sideLabels?.[index] ?? null,
+  }));
+  const ordered = [...groupBy(labelled, ({ sideLabel }) => sideLabel).values()].flat();
 
   const tracks = ordered.map(({ group, location, sideLabel }, index): ListedTrack => {
     const artists = group.rows.find((row) => row.artists.length > 0)?.artists;

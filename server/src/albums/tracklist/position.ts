@@ -12,10 +12,18 @@ export interface Position {
 }
 
 const MEDIUM_PREFIXES: [Medium, RegExp][] = [
-  ['video', /^(?:DVD[AV]?|BRD?|BD|Blu-?ray|VHS|VCD|Video|Data|Enhanced)(?![a-z])/i],
-  ['audio', /^(?:CDR?|SACD|HDCD|MC|Cass(?:ette)?|Tape|File|MP3|USB|DL|Digital|Bonus)(?![a-z])/i],
+  [
+    'video',
+    /^(?:DVD[AV]?|BRD?|BD|Blu-?ray|VHS|VCD|Video|Data|Enhanced|CD[ -]?(?:ROM|Extra))(?![a-z])/i,
+  ],
+  ['audio', /^(?:CDR?|SACD|HDCD|MC|Cass(?:ette)?|Tape|Bonus)(?![a-z])/i],
+  ['audio', /^(?:File|MP3|FLAC|WAV|USB|DL|Download|Digital)(?![a-z])/i],
   ['record', /^(?:LP|EP|Vinyl|(?:7|10|12)["”])(?![a-z])/i],
+  ['unknown', /^Dis[ck](?![a-z])/i],
 ];
+const SIDE_WORD_PATTERN = /\b(?:side|face|seite|lado|cara|lato)\b/i;
+const SIDE_NAME_PATTERN = /^(?:[a-z]|\d{1,2}|[ivx]+|one|two|three|four|five|six|seven|eight)$/i;
+const NUMBER_FIRST_PATTERN = /^(\d+)-?([A-Z])$/;
 const ROMAN_NUMERAL_PATTERN = /^X{0,2}(?:IX|IV|V?I{0,3})$/;
 const ROMAN_DIGIT_VALUES: Record<string, number> = { I: 1, V: 5, X: 10 };
 /** Cyrillic and Greek sleeves mix their own capitals with the Latin ones that look the same. */
@@ -54,7 +62,8 @@ export function parsePosition(printedPosition: string): Position | null {
   let text = printedPosition
     .normalize('NFKC')
     .replace(/[АВСΑΒ]/g, (letter) => LATIN_LOOKALIKES[letter] ?? letter)
-    .replace(/\b(?:side|face|seite|lado|cara|lato)\b/i, '')
+    .replace(SIDE_WORD_PATTERN, '')
+    .replace(/\b(?:hidden|track)\b/gi, '')
     .replace(/^[\s(]+|[\s.]+$/g, '');
 
   // "Bd" and "Cd" are part d of a side, not a Blu-ray disc or a CD.
@@ -67,7 +76,7 @@ export function parsePosition(printedPosition: string): Position | null {
   // "1.1" is a part of track 1, but "CD1.1" and "1.A1" name a disc.
   const discPattern = prefix
     ? /^(\d+)[ ./-]+(?=[\d\p{Lu}])/u
-    : /^(\d+)(?:[/-](?=\d)|[.-](?=[A-Z]\d))/;
+    : /^(\d+)(?:[/-](?=\d)|[.-]?(?=[A-Z]\d))/;
   const [discText = '', discNumber = ''] = discPattern.exec(text) ?? [];
   const disc = prefix.toUpperCase() + discNumber;
   text = text.slice(discText.length);
@@ -87,6 +96,19 @@ export function formatTrackPosition({ disc, side, number }: Position): string {
   return [disc, `${side ?? ''}${number ?? ''}`].filter(Boolean).join('-');
 }
 
+/** True for a title such as "Side One", "B-Side" or "Side 2: The Night". */
+export function isSideTitle(title: string): boolean {
+  const [name = ''] = title.split(/[:(]| [-–] /);
+  const sideName = name.replace(SIDE_WORD_PATTERN, '').replace(/^[\s-]+|[\s.-]+$/g, '');
+  return SIDE_WORD_PATTERN.test(name) && SIDE_NAME_PATTERN.test(sideName);
+}
+
+/** Returns "A" to "Z", then "AA", "AB" and so on. */
+export function getSideLabel(sideIndex: number): string {
+  const letter = String.fromCharCode(65 + (sideIndex % 26));
+  return sideIndex < 26 ? letter : getSideLabel(Math.floor(sideIndex / 26) - 1) + letter;
+}
+
 /**
  * Rewrites numbering schemes that one position alone does not reveal: "I, II, III",
  * "1A, 2A, 1B", and "1.1, 1.2, 2.1" as disc and track. `positions` are a whole tracklist's.
@@ -99,7 +121,12 @@ export function createPositionNormalizer(positions: string[]): (position: string
   if (isScheme(ROMAN_NUMERAL_PATTERN) && printed.includes('II')) {
     return (position) => String(parseRomanNumeral(position) ?? position);
   }
-  if (isScheme(/^\d+[A-Z]$/)) return (position) => position.replace(/^(\d+)([A-Z])$/, '$2$1');
+  if (isScheme(NUMBER_FIRST_PATTERN)) {
+    // "1A, 1B, 2A, 2B" is a box of singles, whose numbers count discs.
+    const letters = printed.map((position) => position.at(-1)).join('');
+    const template = letters.startsWith('ABA') ? '$2' : '$2$1';
+    return (position) => position.replace(NUMBER_FIRST_PATTERN, template);
+  }
   if (isScheme(/^\d+\.\d+$/)) return (position) => position.replace('.', '-');
   if (isScheme(/^[a-z]$/)) return (position) => position.toUpperCase();
   return (position) => position;
