@@ -1,7 +1,7 @@
 import { buildNewPlay } from '@test/history/test-history';
 import { createFakeSyncServer } from '@test/sync/fake-sync-server';
 import { createTestDevice, type TestDevice } from '@test/sync/test-device';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { LISTENING_MODES } from '@/features/settings/settings-schema';
 

@@ -1,36 +1,21 @@
-import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { deleteDB, openDB } from 'idb';
 
 import {
   applyRowUpdate,
   type HistoryStorage,
   type LiveRow,
-  type PendingChange,
   type PlayRow,
   type RowQuery,
 } from './history-storage';
+import {
+  createSchema,
+  SCHEMA_VERSION,
+  type HistoryDatabase,
+  type HistorySchema,
+  type QueueKey,
+} from './indexed-db-schema';
 import { searchRowIndex, updateRowIndex, type IndexedRow } from './row-index';
 import { createSerialQueue } from './serial-queue';
-
-const SCHEMA_VERSION = 1;
-
-interface HistorySchema extends DBSchema {
-  plays: {
-    key: string;
-    value: PlayRow;
-    // IndexedDB leaves a row out of an index when its key is null.
-    indexes: { byTime: [number, string]; byPendingChange: PendingChange };
-  };
-  metadata: { key: 'syncCursor' | 'revision'; value: string | null };
-}
-
-type HistoryDatabase = IDBPDatabase<HistorySchema>;
-
-function createSchema(database: HistoryDatabase): void {
-  const plays = database.createObjectStore('plays', { keyPath: 'id' });
-  plays.createIndex('byTime', ['playedAt', 'id']);
-  plays.createIndex('byPendingChange', 'pendingChange');
-  database.createObjectStore('metadata');
-}
 
 async function readPage(db: HistoryDatabase, { after, limit }: RowQuery): Promise<LiveRow[]> {
   const range = after && IDBKeyRange.upperBound([after.playedAt, after.id], true);
@@ -41,6 +26,12 @@ async function readPage(db: HistoryDatabase, { after, limit }: RowQuery): Promis
     cursor = await cursor.continue();
   }
   return rows;
+}
+
+function getQueueKeys(rows: PlayRow[]): QueueKey[] {
+  return rows.flatMap(({ pendingChange, id }): QueueKey[] =>
+    pendingChange ? [[pendingChange, id]] : [],
+  );
 }
 
 export function createIndexedDbHistoryStorage(databaseName: string): HistoryStorage {
@@ -80,7 +71,7 @@ export function createIndexedDbHistoryStorage(databaseName: string): HistoryStor
   return {
     listLiveRows: (query) =>
       withDatabase(async (db) =>
-        query.terms.length > 0
+        query.terms.length > 0 || searchCache !== null
           ? searchRowIndex(await loadSearchRows(db), query)
           : readPage(db, query),
       ),
@@ -88,12 +79,21 @@ export function createIndexedDbHistoryStorage(databaseName: string): HistoryStor
       await withDatabase(loadSearchRows);
     },
     listPendingRows: (pendingChange, limit) =>
-      withDatabase((db) => db.getAllFromIndex('plays', 'byPendingChange', pendingChange, limit)),
+      withDatabase(async (db) => {
+        const transaction = db.transaction(['plays', 'queue']);
+        // An array sorts after every string.
+        const range = IDBKeyRange.bound([pendingChange], [pendingChange, []]);
+        const keys = await transaction.objectStore('queue').getAllKeys(range, limit);
+        const plays = transaction.objectStore('plays');
+        const rows = await Promise.all(keys.map(([, id]) => plays.get(id)));
+        return rows.filter((row) => row !== undefined);
+      }),
     listIds: () => withDatabase((db) => db.getAllKeys('plays')),
     updateRows: (ids, update) =>
       withDatabase(async (db) => {
-        const transaction = db.transaction(['plays', 'metadata'], 'readwrite');
+        const transaction = db.transaction(['plays', 'queue', 'metadata'], 'readwrite');
         const plays = transaction.objectStore('plays');
+        const queue = transaction.objectStore('queue');
         const metadata = transaction.objectStore('metadata');
         const previousRevision = await metadata.get('revision');
         const results = await Promise.all(ids.map((id) => plays.get(id)));
@@ -101,9 +101,13 @@ export function createIndexedDbHistoryStorage(databaseName: string): HistoryStor
         const updatedRows = applyRowUpdate(ids, storedRows, update);
         if (updatedRows.length === 0) return 0;
 
+        const updatedIds = new Set(updatedRows.map((row) => row.id));
+        const replacedRows = storedRows.filter((row) => updatedIds.has(row.id));
         const revision = Math.random().toString(36);
         await Promise.all([
           ...updatedRows.map((row) => plays.put(row)),
+          ...getQueueKeys(replacedRows).map((key) => queue.delete(key)),
+          ...getQueueKeys(updatedRows).map((key) => queue.put(null, key)),
           metadata.put(revision, 'revision'),
           transaction.done,
         ]);
