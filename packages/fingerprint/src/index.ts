@@ -1,4 +1,5 @@
 export * from './analysis/frame-analyzer.ts';
+export * from './analysis/resampler.ts';
 export * from './format/base64.ts';
 export { FINGERPRINT_VERSION } from './format/fingerprint-codec.ts';
 export * from './format/format-error.ts';

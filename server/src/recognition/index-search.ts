@@ -16,13 +16,28 @@ import type { Segment } from './storage/segments.ts';
 
 /** The limits of one pass over the index. They bound the cost of any query, crafted or not. */
 interface SearchPass {
+  peaksPerBlock: number;
   probeCount: number;
   maxPostingCount: number;
+  /** Verified in a small index. A large one ranks more chance clusters above the true one, and gets more. */
   candidateCount: number;
 }
 
-const QUICK_PASS = { probeCount: 1000, maxPostingCount: 80_000, candidateCount: 12 };
-const FULL_PASS = { probeCount: 15_000, maxPostingCount: 1_000_000, candidateCount: 100 };
+const QUICK_PASS = {
+  peaksPerBlock: 20,
+  probeCount: 1000,
+  maxPostingCount: 80_000,
+  candidateCount: 10,
+};
+const FULL_PASS = {
+  peaksPerBlock: 70,
+  probeCount: 15_000,
+  maxPostingCount: 1_000_000,
+  candidateCount: 40,
+};
+/** About 180 hours. */
+const FRAMES_PER_CANDIDATE_SCALE = 20_000_000;
+const MAX_CANDIDATE_SCALE = 4;
 /** The share of `maxPostingCount` that a small segment may use beside a large one. */
 const MIN_SEGMENT_SHARE = 0.15;
 /** Covers a speed error and the refinement of a placement. */
@@ -32,20 +47,30 @@ interface SegmentCandidate extends Candidate {
   segmentId: number;
 }
 
+function sumFrameCounts(segments: Segment[]): number {
+  return segments.reduce((sum, segment) => sum + segment.frame_count, 0);
+}
+
 async function findSegmentCandidates(
   db: Database,
   segments: Segment[],
   query: PreparedQuery,
   pass: SearchPass,
 ): Promise<SegmentCandidate[]> {
-  const probesByKey = groupProbesByKey(createProbes(query.peaks, pass.probeCount));
+  const probesByKey = groupProbesByKey(
+    createProbes(query.peaks, pass.peaksPerBlock, pass.probeCount),
+  );
   const keys = Uint32Array.from(probesByKey.keys()).sort();
+  const candidateCount = Math.round(
+    pass.candidateCount *
+      Math.min(MAX_CANDIDATE_SCALE, 1 + sumFrameCounts(segments) / FRAMES_PER_CANDIDATE_SCALE),
+  );
   const candidates: SegmentCandidate[] = [];
-  // The public segments and the owner's have a budget each, so that enrollments do not change public results.
+  // The public segments and the owner's have a budget each, so that neither crowds out the other.
   for (const segment of segments) {
-    const ownerFrameCount = segments
-      .filter((other) => other.owner_id === segment.owner_id)
-      .reduce((sum, other) => sum + other.frame_count, 0);
+    const ownerFrameCount = sumFrameCounts(
+      segments.filter((other) => other.owner_id === segment.owner_id),
+    );
     const share = Math.max(MIN_SEGMENT_SHARE, segment.frame_count / (ownerFrameCount || 1));
     const postings = await readPostings(
       db,
@@ -55,10 +80,10 @@ async function findSegmentCandidates(
     );
     const hits = collectHits(probesByKey, postings, segment.frame_count);
     await setImmediate();
-    for (const candidate of findCandidates(query, hits, pass.candidateCount))
+    for (const candidate of findCandidates(query, hits, candidateCount))
       candidates.push({ ...candidate, segmentId: segment.id });
   }
-  return selectBestCandidates(candidates, pass.candidateCount);
+  return selectBestCandidates(candidates, candidateCount);
 }
 
 async function verifyCandidates(

@@ -7,18 +7,22 @@ export interface Resampler {
 const FILTER_PERIOD_COUNT = 12;
 /** Output times are rounded to this many steps per output period. */
 const PHASES_PER_OUTPUT_PERIOD = 512;
+const MAX_AMPLITUDE = 1e6;
 
 /** Returns a Hamming-windowed sinc with unit gain, centred `phase` input samples after the middle tap. */
 function createLowPassFilter(tapCount: number, cutoffRatio: number, phase: number): number[] {
   const halfLength = tapCount / 2;
-  const taps = Array.from({ length: tapCount }, (_, tapIndex) => {
+  const taps = new Array<number>(tapCount);
+  let gain = 0;
+  for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
     const distance = tapIndex - (halfLength - 1) - phase;
     const angle = Math.PI * cutoffRatio * distance;
     const sinc = angle === 0 ? 1 : Math.sin(angle) / angle;
-    return sinc * (0.54 + 0.46 * Math.cos((Math.PI * distance) / halfLength));
-  });
-  const gain = taps.reduce((sum, tap) => sum + tap, 0);
-  return taps.map((tap) => tap / gain);
+    taps[tapIndex] = sinc * (0.54 + 0.46 * Math.cos((Math.PI * distance) / halfLength));
+    gain += taps[tapIndex];
+  }
+  for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) taps[tapIndex] /= gain;
+  return taps;
 }
 
 function applyFilter(filter: number[], samples: Float32Array, startIndex: number): number {
@@ -27,7 +31,8 @@ function applyFilter(filter: number[], samples: Float32Array, startIndex: number
   for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
     sum += filter[tapIndex] * samples[startIndex + tapIndex];
   }
-  return sum;
+  // One NaN or Infinity from a driver or a file would stay in every moving average downstream.
+  return sum > -MAX_AMPLITUDE && sum < MAX_AMPLITUDE ? sum : 0;
 }
 
 /**

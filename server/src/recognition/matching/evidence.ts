@@ -5,7 +5,7 @@ import {
   type Peak,
 } from '../../fingerprint.ts';
 import { createTimeMapping, TIME_TOLERANCE_FRAMES, type Alignment } from './alignment.ts';
-import { getPeaksNear, type PreparedQuery } from './prepared-query.ts';
+import type { PreparedQuery } from './prepared-query.ts';
 
 const SPREAD_BLOCK_FRAME_COUNT = 32;
 const REPEAT_BIN_CENTS = 10;
@@ -60,11 +60,9 @@ function measureChanceWeight(
   const probabilityPerPeak = (2 * TIME_TOLERANCE_FRAMES) / (query.endTime - query.startTime + 1);
   let chanceWeight = 0;
   for (const reference of alignment.coveredPeaks) {
-    const pitch = reference.pitch + alignment.pitchShift;
-    let probability = 0;
-    for (const peak of getPeaksNear(query, pitch)) {
-      if (Math.abs(peak.pitch - pitch) < peak.pitchTolerance) probability += probabilityPerPeak;
-    }
+    const pitch = Math.round(reference.pitch + alignment.pitchShift);
+    if (pitch < 0 || pitch >= PITCH_LIMIT) continue;
+    const probability = probabilityPerPeak * query.peakCountByPitch[pitch];
     chanceWeight +=
       Math.min(MAX_CHANCE_PROBABILITY, probability) *
       Math.sqrt(PROBABILITY_BY_STRENGTH[reference.strength] / countRepeats(reference));

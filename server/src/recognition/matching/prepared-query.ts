@@ -34,6 +34,8 @@ export interface PreparedQuery {
   startTime: number;
   endTime: number;
   strongestPeaks: QueryPeak[];
+  /** For each cent, the number of peaks whose tolerance covers it. */
+  peakCountByPitch: Uint16Array;
   bands: QueryPeak[][];
 }
 
@@ -46,6 +48,16 @@ export function getPitchTolerance(pitch: number): number {
   const frequencyTolerance =
     1200 * Math.log2(1 + FREQUENCY_TOLERANCE_HZ / convertPitchToFrequency(pitch));
   return Math.max(MIN_PITCH_TOLERANCE_CENTS, frequencyTolerance);
+}
+
+function countPeaksByPitch(peaks: QueryPeak[]): Uint16Array {
+  const counts = new Uint16Array(PITCH_LIMIT);
+  for (const { pitch, pitchTolerance } of peaks) {
+    const endPitch = Math.min(PITCH_LIMIT, pitch + pitchTolerance);
+    for (let cent = Math.max(0, Math.ceil(pitch - pitchTolerance)); cent < endPitch; cent++)
+      counts[cent]++;
+  }
+  return counts;
 }
 
 export function prepareQuery(fingerprint: Fingerprint): PreparedQuery {
@@ -83,6 +95,7 @@ export function prepareQuery(fingerprint: Fingerprint): PreparedQuery {
     startTime: peaks[0]?.time ?? 0,
     endTime: peaks.at(-1)?.time ?? 0,
     strongestPeaks: selectStrongestPeaks(peaks, STRONGEST_PEAK_COUNT),
+    peakCountByPitch: countPeaksByPitch(peaks),
     bands,
   };
 }

@@ -19,7 +19,6 @@ export const KEY_BITS = 26;
 const REFERENCE_PEAKS_PER_BLOCK = 32;
 const REFERENCE_TARGET_COUNT = 5;
 const POSTINGS_PER_BLOCK = 96;
-const QUERY_PEAKS_PER_BLOCK = 80;
 const QUERY_TARGET_COUNT = 8;
 /** A triplet has several keys, and the cheapest probes come from about this share of as many triplets. */
 const TRIPLETS_PER_PROBE = 0.4;
@@ -150,8 +149,12 @@ function appendProbes(probes: Probe[], triplet: Triplet<QueryPeak>): void {
 }
 
 /** Returns the `probeCount` keys that are most likely to occur in the reference of the query. */
-export function createProbes(peaks: QueryPeak[], probeCount: number): Probe[] {
-  const blocks = groupIntoBlocks(peaks, QUERY_PEAKS_PER_BLOCK);
+export function createProbes(
+  peaks: QueryPeak[],
+  peaksPerBlock: number,
+  probeCount: number,
+): Probe[] {
+  const blocks = groupIntoBlocks(peaks, peaksPerBlock);
   const triplets = ([] as Triplet<QueryPeak>[]).concat(
     ...blocks.map((_, blockIndex) => listTriplets(blocks, blockIndex, QUERY_TARGET_COUNT)),
   );
