@@ -92,6 +92,11 @@ describe('isMusicSustained', () => {
     expect(getValues(readings, 'isMusicSustained', 6.6)).toEqual([false]);
   });
 
+  it('failure case 9: turns false after the needle lifts in a room that is above the gate level', () => {
+    const readings = readGate(createMelody(6, -20), createHum(20, -42));
+    expect(getValues(readings, 'isMusicSustained', 18)).toEqual([false]);
+  });
+
   it('failure case 9: turns false when people talk after the needle lifts', () => {
     const readings = readGate(createMelody(6, -25), createSilence(1), createSpeech(30, -25));
     expect(getValues(readings, 'isMusicSustained', 11)).toEqual([false]);
