@@ -55,7 +55,7 @@ function ResultActions({ learning }: { learning: FinishedLearning }): ReactEleme
       )}
       {isRecoveryOffered && (
         <Button
-          label="Keep it safe with a recovery code"
+          label="Get a recovery code"
           icon="key-outline"
           variant="secondary"
           onPress={() => enrollment.setOpenSheet('recoveryCode')}
