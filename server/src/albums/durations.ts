@@ -8,7 +8,7 @@ import type { ResolvedAlbum } from './resolve-album.ts';
 import { matchByTitle } from './title-matching.ts';
 import type { ListedTrack } from './tracklist/parse-tracklist.ts';
 
-const MAX_DONOR_PRESSING_COUNT = 3;
+const MAX_FALLBACK_PRESSING_COUNT = 3;
 const USUALLY_TIMED_FORMATS = new Set(['CD', 'File']);
 
 /** Overrides printed durations with measured ones. This runs per request and is never cached. */
@@ -36,7 +36,7 @@ function applyIndexedDurations({ tracks, catalogAlbums, sourceId }: ResolvedAlbu
 }
 
 /** Yields the master's tracks, then other pressings', making each request only when it is needed. */
-async function* listDonorTracks(
+async function* listFallbackTracks(
   discogs: DiscogsClient,
   release: DiscogsRelease,
 ): AsyncGenerator<ListedTrack[]> {
@@ -49,13 +49,13 @@ async function* listDonorTracks(
   const { versions } = await discogs.listVersions(master.id, filter, 'playing');
   const isUsuallyTimed = (formats: string[]): number =>
     Number(formats.some((format) => USUALLY_TIMED_FORMATS.has(format)));
-  const donors = versions
+  const otherVersions = versions
     .filter((version) => version.id !== release.id)
     .sort((a, b) => isUsuallyTimed(b.major_formats) - isUsuallyTimed(a.major_formats))
-    .slice(0, MAX_DONOR_PRESSING_COUNT);
-  for (const { id } of donors) {
-    const { value: donor } = await discogs.getRelease(id, 'playing');
-    if (donor) yield getReleaseTracklist(donor).tracks;
+    .slice(0, MAX_FALLBACK_PRESSING_COUNT);
+  for (const { id } of otherVersions) {
+    const { value: otherRelease } = await discogs.getRelease(id, 'playing');
+    if (otherRelease) yield getReleaseTracklist(otherRelease).tracks;
   }
 }
 
@@ -71,8 +71,8 @@ export async function resolveDurations(
   let tracks = applyIndexedDurations(album);
   if (!album.release || !upstream.discogs || isFullyTimed(tracks)) return tracks;
   try {
-    for await (const donorTracks of listDonorTracks(upstream.discogs, album.release)) {
-      const matches = matchByTitle(tracks, donorTracks);
+    for await (const fallbackTracks of listFallbackTracks(upstream.discogs, album.release)) {
+      const matches = matchByTitle(tracks, fallbackTracks);
       tracks = tracks.map((track, index) => ({
         ...track,
         durationMs: track.durationMs ?? matches[index]?.durationMs ?? null,

@@ -111,7 +111,6 @@ export const albumListSchema = z
 export const trackCountSchema = z.object({ trackCount: z.int() }).meta({ id: 'TrackCount' });
 
 export type Attribution = z.infer<typeof attributionSchema>;
-export type Track = z.infer<typeof trackSchema>;
 export type Side = z.infer<typeof sideSchema>;
 export type Album = z.infer<typeof albumSchema>;
 export type AlbumSummary = z.infer<typeof albumSummarySchema>;

@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import type { Insertable, SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import type { Database, Tables } from '../db/database.ts';
@@ -109,22 +109,32 @@ export type NewCatalogAlbum = WithRequired<
   'ownerId' | 'title' | 'artist'
 >;
 
+/** The columns that an import and an enrollment both fill. */
+export function toAlbumColumns(
+  album: Omit<NewCatalogAlbum, 'ownerId'> & { barcode?: string | null },
+): Insertable<Tables['catalog_albums']> {
+  return {
+    title: album.title,
+    artist: album.artist,
+    year: album.year,
+    is_compilation: album.isCompilation,
+    label: album.label,
+    catalog_no: album.catalogNo,
+    barcode: album.barcode,
+    search_text: createSearchText(album),
+  };
+}
+
 /** Returns the new row's uuid. */
 export async function insertCatalogAlbum(db: Database, album: NewCatalogAlbum): Promise<string> {
   const { id } = await db
     .insertInto('catalog_albums')
     .values({
+      ...toAlbumColumns(album),
       owner_id: album.ownerId,
-      title: album.title,
-      artist: album.artist,
-      year: album.year,
-      is_compilation: album.isCompilation,
-      label: album.label,
-      catalog_no: album.catalogNo,
       discogs_release_id: album.discogsReleaseId,
       discogs_master_id: album.discogsMasterId,
       artwork_id: album.artworkId,
-      search_text: createSearchText(album),
     })
     .returning('id')
     .executeTakeFirstOrThrow();

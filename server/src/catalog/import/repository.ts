@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { FINGERPRINT_VERSION } from '../../fingerprint.ts';
 import { addRecording, removeRecordings } from '../../recognition/index.ts';
-import { createSearchText } from '../search-text.ts';
+import { toAlbumColumns } from '../repository.ts';
 import type { TrackAudio } from './fingerprint-worker.ts';
 import type { PlannedAlbum } from './plan-albums.ts';
 import type { PlannedTrack } from './plan-track.ts';
@@ -36,17 +36,7 @@ async function saveAlbum(
       .execute();
   }
 
-  const values = {
-    import_key: album.importKey,
-    title: album.title,
-    artist: album.artist,
-    year: album.year,
-    is_compilation: album.isCompilation,
-    label: album.label,
-    catalog_no: album.catalogNo,
-    barcode: album.barcode,
-    search_text: createSearchText(album),
-  };
+  const values = { ...toAlbumColumns(album), import_key: album.importKey };
   return trx
     .insertInto('catalog_albums')
     .values(values)
