@@ -5,6 +5,7 @@ export interface FakeLoopMedia extends LoopMedia {
   pickedVideos: PickedVideo[];
   isStorageFull: boolean;
   savedFileNames: Set<string>;
+  releasedUris: string[];
 }
 
 export function createPickedVideo(fileName: string): PickedVideo {
@@ -16,7 +17,9 @@ export function createFakeLoopMedia(): FakeLoopMedia {
     pickedVideos: [],
     isStorageFull: false,
     savedFileNames: new Set(),
+    releasedUris: [],
     pickVideos: async () => media.pickedVideos,
+    releasePickedVideo: async (uri) => void media.releasedUris.push(uri),
     inspectVideo: async (uri) =>
       uri.includes('corrupt') ? null : { durationMs: 12_000, thumbnail: { uri: `${uri}.jpg` } },
     async saveVideo(_sourceUri, fileName) {

@@ -4,20 +4,13 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Clip } from './clip';
+import { configurePlayer } from './configure-player';
 
 interface ClipViewProps {
   clip: Clip;
   isPlaying: boolean;
   onReady(): void;
   onError(): void;
-}
-
-function configurePlayer(player: VideoPlayer): void {
-  player.muted = true;
-  player.loop = true;
-  player.audioMixingMode = 'mixWithOthers';
-  // Otherwise AirPlay sends the bare video to the TV in place of the display.
-  player.allowsExternalPlayback = false;
 }
 
 function seekPlayer(player: VideoPlayer, seconds: number): void {

@@ -81,3 +81,9 @@ it('removes every loop and file in deleteLocalData', async () => {
   await loops.deleteLocalData();
   expect([loops.store.getState().loops.length, loopMedia.savedFileNames.size]).toEqual([0, 0]);
 });
+
+it.each(['rain.mp4', 'corrupt.mp4'])('frees the picker’s copy of %s', async (fileName) => {
+  const { loops, loopMedia } = await setUpLoops(fileName);
+  await loops.importVideos();
+  expect(loopMedia.releasedUris).toEqual([createPickedVideo(fileName).uri]);
+});

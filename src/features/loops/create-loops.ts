@@ -99,6 +99,7 @@ export async function createLoops({
       for (const video of await loopMedia.pickVideos()) {
         const failure = await importVideo(video);
         if (failure !== null) failures.push(failure);
+        await loopMedia.releasePickedVideo(video.uri);
       }
       return failures;
     },

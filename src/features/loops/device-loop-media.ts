@@ -1,6 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 
+import { createSerialQueue } from '@/features/history/storage/serial-queue';
+
+import { configurePlayer } from './configure-player';
 import {
   INSPECTION_TIMEOUT_MS,
   THUMBNAIL_POSITION_RATIO,
@@ -25,9 +28,7 @@ function waitUntilReady(player: VideoPlayer): Promise<boolean> {
 async function inspectVideo(uri: string): Promise<VideoInfo | null> {
   const player = createVideoPlayer(null);
   try {
-    player.muted = true;
-    player.audioMixingMode = 'mixWithOthers';
-    player.allowsExternalPlayback = false;
+    configurePlayer(player);
     const [isReady] = await Promise.all([waitUntilReady(player), player.replaceAsync(uri)]);
     if (!isReady) return null;
     const [thumbnail] = await player.generateThumbnailsAsync(
@@ -43,34 +44,30 @@ async function inspectVideo(uri: string): Promise<VideoInfo | null> {
   }
 }
 
+async function deleteFile(file: File): Promise<void> {
+  if (file.exists) file.delete();
+}
+
 export function createDeviceLoopMedia(): LoopMedia {
   const directory = new Directory(Paths.document, 'loops');
-
-  async function deleteVideo(fileName: string): Promise<void> {
-    const file = new File(directory, fileName);
-    if (file.exists) file.delete();
-  }
+  // Each inspection holds one of the phone's few hardware decoders.
+  const enqueueInspection = createSerialQueue();
 
   return {
     pickVideos,
-    inspectVideo,
+    releasePickedVideo: (uri) => deleteFile(new File(uri)),
+    inspectVideo: (uri) => enqueueInspection(() => inspectVideo(uri)),
+    // The picker has copied the video to the cache directory, so a move needs no more storage.
     async saveVideo(sourceUri, fileName) {
-      const source = new File(sourceUri);
-      if (source.size > Paths.availableDiskSpace) return 'storageFull';
       directory.create({ idempotent: true });
-      try {
-        await source.copy(new File(directory, fileName));
-      } catch (error) {
-        await deleteVideo(fileName);
-        throw error;
-      }
+      await new File(sourceUri).move(new File(directory, fileName));
       return 'saved';
     },
     async getVideoUri(fileName) {
       const file = new File(directory, fileName);
       return file.exists ? file.uri : null;
     },
-    deleteVideo,
+    deleteVideo: (fileName) => deleteFile(new File(directory, fileName)),
     async deleteAllVideos() {
       if (directory.exists) directory.delete();
     },

@@ -70,6 +70,7 @@ export function createDeviceLoopMedia(): LoopMedia {
 
   return {
     pickVideos,
+    releasePickedVideo: async (uri) => URL.revokeObjectURL(uri),
     inspectVideo,
     async saveVideo(sourceUri, fileName) {
       const blob = await (await fetch(sourceUri)).blob();

@@ -15,6 +15,8 @@ export interface VideoInfo {
 export interface LoopMedia {
   /** Empty when the user cancels. */
   pickVideos(): Promise<PickedVideo[]>;
+  /** Frees the picker's temporary copy. A video that was saved is not affected. */
+  releasePickedVideo(uri: string): Promise<void>;
   /** Null when the device cannot decode a picture from the video. */
   inspectVideo(uri: string): Promise<VideoInfo | null>;
   saveVideo(sourceUri: string, fileName: string): Promise<'saved' | 'storageFull'>;
