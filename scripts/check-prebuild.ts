@@ -9,7 +9,7 @@ import { after, before, it } from 'node:test';
 import plist from '@expo/plist';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
-const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules'];
+const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'plugins'];
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'INTERNET',
@@ -146,4 +146,17 @@ it('allows no cleartext traffic to the internet on iOS', () => {
 it('allows no cleartext traffic in Android release builds', async () => {
   const { manifest } = await readAndroidManifestAsync(appManifestPath);
   assert.notEqual(manifest.application?.[0].$['android:usesCleartextTraffic'], 'true');
+});
+
+it('compiles the patched iOS packages from source', () => {
+  const properties = JSON.parse(
+    fs.readFileSync(path.join(projectDirectory, 'ios/Podfile.properties.json'), 'utf8'),
+  );
+  assert.equal(properties['ios.buildReactNativeFromSource'], 'true');
+  assert.equal(properties.EXPO_USE_PRECOMPILED_MODULES, 'false');
+});
+
+it('raises the size limit of AsyncStorage on Android', () => {
+  const text = fs.readFileSync(path.join(projectDirectory, 'android/gradle.properties'), 'utf8');
+  assert.match(text, /^AsyncStorage_db_size_in_MB=64$/m);
 });
