@@ -2,6 +2,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
   buildPlay,
   buildPlays,
+  buildRecordUse,
   buildSetting,
   createLinkedClients,
   createSyncClient,
@@ -131,6 +132,13 @@ describe('PUT /sync', () => {
     expect(await client.pullValues()).toEqual(['2026-01-01T00:00:00Z']);
   });
 
+  it('returns a record use to another device of the group', async () => {
+    const [writer, reader] = await createLinkedClients(server);
+    const use = buildRecordUse('2026-03/master-1');
+    await writer.push([use]).expect(200);
+    expect((await reader.pull()).records).toEqual([use]);
+  });
+
   it('keeps the newest of two versions in one upload', async () => {
     const client = createSyncClient(server);
     const versions = [
@@ -173,6 +181,7 @@ describe('PUT /sync', () => {
     ['an unknown mode', [buildSetting('mode', 'cassette')]],
     ['a play id that is no UUID', [buildPlay({ key: '1' })]],
     ['a title of 301 characters', [buildPlay({ albumTitle: 'a'.repeat(301) })]],
+    ['a key with an unpaired surrogate', [buildRecordUse('2026-03/a\ud800')]],
     ['1,001 records', buildPlays(1001)],
   ])('answers 400 to %s', async (_name, records) => {
     await createSyncClient(server).push(records).expect(400);

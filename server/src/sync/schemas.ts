@@ -31,7 +31,11 @@ const playRecordSchema = z
 const recordUseRecordSchema = z
   .object({
     kind: z.literal('recordUse'),
-    key: textSchema.min(1).meta({ description: '`<month>/<albumId>`' }),
+    // The driver replaces an unpaired surrogate, so two such keys would become one row.
+    key: textSchema
+      .min(1)
+      .refine((key) => !/[\p{Cc}\p{Cs}]/u.test(key), 'must be printable text')
+      .meta({ description: '`<month>/<albumId>`' }),
     updatedAt: timeSchema,
     value: z.object({
       albumId: textSchema,

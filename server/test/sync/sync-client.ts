@@ -29,6 +29,16 @@ export function buildPlays(count: number) {
   return Array.from({ length: count }, () => buildPlay());
 }
 
+export function buildRecordUse(key: string): SyncRecord {
+  const value = {
+    albumId: 'master-1',
+    month: '2026-03',
+    firstUsedAt: DEFAULT_TIME,
+    deleted: false,
+  };
+  return { kind: 'recordUse', key, value, updatedAt: DEFAULT_TIME };
+}
+
 export function buildSetting(key: string, value: unknown, updatedAt = DEFAULT_TIME) {
   return { kind: 'setting', key, value, updatedAt } as SyncRecord;
 }
