@@ -7,6 +7,8 @@ export interface Colors {
   backgroundTint: string;
   card: string;
   inset: string;
+  /** A translucent fill for a control's track, which works on cards and on tints. */
+  track: string;
   /** A translucent fill for panels that float over content. */
   glass: string;
   border: string;
@@ -26,10 +28,11 @@ export const BASE_COLORS: Record<ColorScheme, Colors> = {
     backgroundTint: '#FBE3D5',
     card: '#FFFFFF',
     inset: '#E5E5EA',
+    track: 'rgba(118, 118, 128, 0.12)',
     glass: 'rgba(255, 255, 255, 0.72)',
     border: 'rgba(60, 60, 67, 0.18)',
     text: '#000000',
-    secondaryText: '#5C5C62',
+    secondaryText: '#505056',
     accent: '#B03508',
     accentSoft: 'rgba(176, 53, 8, 0.1)',
     onAccent: '#FFFFFF',
@@ -42,6 +45,7 @@ export const BASE_COLORS: Record<ColorScheme, Colors> = {
     backgroundTint: '#33170B',
     card: '#1C1C1E',
     inset: '#2C2C2E',
+    track: 'rgba(118, 118, 128, 0.2)',
     glass: 'rgba(36, 36, 40, 0.72)',
     border: 'rgba(255, 255, 255, 0.14)',
     text: '#FFFFFF',

@@ -7,6 +7,7 @@ export const CONTROL_HEIGHT = 48;
 export const ROW_ARTWORK_SIZE = 48;
 
 export const MAX_CONTENT_WIDTH = 800;
+export const MAX_WIDE_CONTENT_WIDTH = 1160;
 export const MAX_FORM_WIDTH = 520;
 export const TWO_COLUMN_MIN_WIDTH = 680;
 

@@ -72,6 +72,20 @@ describe('search', () => {
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 67 });
   });
 
+  it('leads from Not found to the sides to learn', async () => {
+    const { runtime } = await renderApp({ services: createServices() });
+    runtime.listening.stop();
+    const notFound = { status: 'notFound', notFoundReason: 'noMatch' } as const;
+    act(() => runtime.listening.nowPlayingStore.setState(notFound));
+
+    fireEvent.press(screen.getByText('Learn this record'));
+    fireEvent.changeText(await screen.findByRole('searchbox'), 'harbour');
+    await advanceTime(1000);
+    fireEvent.press(await screen.findByText('Harbour Lights'));
+
+    expect(await screen.findByText('Learn side A')).toBeOnTheScreen();
+  });
+
   it('offers to type in an album that it does not find', async () => {
     await searchAlbums(createServices([]));
 

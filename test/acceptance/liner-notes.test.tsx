@@ -56,6 +56,13 @@ it('opens the notes at the track that was tapped', async () => {
   expect(screen).toHaveSearchParams({ albumId: 'master-1', sourceId: '11', trackPosition: '3' });
 });
 
+it('offers a shortcut to each section that has content', async () => {
+  await openNotes({ albumStory: null });
+
+  expect(await screen.findByRole('radio', { name: 'Credits' })).toBeChecked();
+  expect(screen.queryByRole('radio', { name: 'Story' })).not.toBeOnTheScreen();
+});
+
 it('shows a heading for each credit group that has credits', async () => {
   await openNotes({
     credits: [

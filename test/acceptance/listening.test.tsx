@@ -48,7 +48,7 @@ it('acceptance check 1: shows the permission card and an empty history after a r
   Object.assign(services.microphone, { permission: 'undetermined', promptAnswer: 'denied' });
   await renderApp({ services, settings: { hasCompletedOnboarding: false } });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Allow microphone' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
   await advanceTime(SECOND_MS);
   fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
   expect(services.microphone.settingsOpenCount).toBe(1);

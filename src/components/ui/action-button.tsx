@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ICON_SIZE, MIN_TOUCH_SIZE, RADIUS, SPACE } from '@/constants/layout';
+import { CONTROL_HEIGHT, ICON_SIZE, MIN_TOUCH_SIZE, RADIUS, SPACE } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
@@ -14,7 +14,8 @@ interface ActionButtonProps {
   label: string;
   onPress(): void;
   isActive?: boolean;
-  isDisabled?: boolean;
+  /** Sets the icon on a round fill, for a button outside a panel. */
+  isRound?: boolean;
 }
 
 /** An icon above its label. A row of them shares its width equally. */
@@ -23,18 +24,19 @@ export function ActionButton({
   label,
   onPress,
   isActive = false,
-  isDisabled,
+  isRound = false,
 }: ActionButtonProps): ReactElement {
   const colors = useColors();
   const tone = isActive ? 'accent' : 'text';
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, isActive && { backgroundColor: colors.accentSoft }]}
     >
-      <Icon name={icon} size={ICON_SIZE.lg} tone={tone} />
+      <View style={isRound && [styles.circle, { backgroundColor: colors.accentSoft }]}>
+        <Icon name={icon} size={ICON_SIZE.lg} tone={isRound ? 'accent' : tone} />
+      </View>
       <Text variant="label" tone={tone} isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}
       </Text>
@@ -50,5 +52,12 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.md,
+  },
+  circle: {
+    width: CONTROL_HEIGHT,
+    height: CONTROL_HEIGHT,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
 });

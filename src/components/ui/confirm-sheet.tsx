@@ -2,6 +2,7 @@ import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { Button } from './button';
+import { ErrorText } from './error-text';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -28,11 +29,7 @@ export function ConfirmSheet({
   return (
     <Sheet {...sheetProps}>
       <Text tone="secondaryText">{message}</Text>
-      {errorMessage !== undefined && (
-        <Text tone="danger" role="alert">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage !== undefined && <ErrorText message={errorMessage} />}
       <YStack gap="$sm">
         <Button
           label={confirmLabel}

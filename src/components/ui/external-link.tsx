@@ -10,7 +10,7 @@ import { Touchable } from './touchable';
 export function ExternalLink({ label, url }: { label: string; url: string }): ReactElement {
   return (
     <Touchable role="link" onPress={() => void Linking.openURL(url)} style={styles.link}>
-      <Text variant="caption" tone="accent" style={styles.label}>
+      <Text variant="caption" tone="secondaryText" style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -2,6 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 
 import { ICON_SIZE } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
@@ -24,6 +25,7 @@ export function Notice({
   isError = false,
   children,
 }: NoticeProps): ReactElement {
+  useAnnouncement(isError ? title : undefined);
   return (
     <Card gap="$ms" aria-live="polite">
       <XStack gap="$ms" alignItems={message === undefined ? 'center' : 'flex-start'}>

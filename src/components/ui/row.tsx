@@ -1,8 +1,9 @@
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CONTROL_HEIGHT, ICON_SIZE, SPACE } from '@/constants/layout';
+import { CONTROL_HEIGHT, ICON_SIZE, RADIUS, SPACE } from '@/constants/layout';
+import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
 import { Icon, type IconName } from './icon';
@@ -20,9 +21,10 @@ interface RowContentProps {
 
 function RowContent({ title, subtitle, icon }: RowContentProps): ReactElement {
   const colors = useColors();
+  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_TITLE_FONT_SCALE;
   return (
     <>
-      {icon && (
+      {icon && hasRoomForIcon && (
         <View style={[styles.iconTile, { backgroundColor: colors.accentSoft }]}>
           <Icon name={icon} tone="accent" />
         </View>
@@ -125,6 +127,7 @@ const styles = StyleSheet.create({
     gap: SPACE.ms,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.ms,
+    borderRadius: RADIUS.lg,
   },
   centeredRow: { justifyContent: 'center' },
   iconTile: {

@@ -3,13 +3,21 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACE } from '@/constants/layout';
+import {
+  MAX_CONTENT_WIDTH,
+  MAX_WIDE_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  SPACE,
+} from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
+import { useEscapeKey } from '@/hooks/use-escape-key';
 import { useGoBack } from '@/hooks/use-go-back';
+import { usePageTitle } from '@/hooks/use-page-title';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
+import { TintedBackground } from './tinted-background';
 
 /** Centres content in a column with the screen's gutter. For a list's `contentContainerStyle` too. */
 export const CONTENT_COLUMN_STYLE = {
@@ -26,13 +34,18 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+interface FrameOptions {
+  /** A column beside the content, for a screen that has checked `useHasTwoColumns()`. */
+  aside?: ReactNode;
+  isTinted?: boolean;
+}
+
 function ScreenFrame({
   header,
+  aside,
+  isTinted = false,
   children,
-}: {
-  header: ReactNode;
-  children: ReactNode;
-}): ReactElement {
+}: FrameOptions & { header: ReactNode; children: ReactNode }): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const backgroundColor = useColors().background;
   return (
@@ -43,16 +56,36 @@ function ScreenFrame({
         { backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <XStack {...CONTENT_COLUMN_STYLE} alignItems="center" gap="$sm" paddingVertical="$ms">
+      {isTinted && <TintedBackground />}
+      <XStack
+        {...CONTENT_COLUMN_STYLE}
+        maxWidth={aside ? MAX_WIDE_CONTENT_WIDTH : MAX_CONTENT_WIDTH}
+        alignItems="center"
+        gap="$sm"
+        paddingVertical="$ms"
+      >
         {header}
       </XStack>
-      <YStack flex={1}>{children}</YStack>
+      <XStack
+        flex={1}
+        width="100%"
+        maxWidth={aside ? MAX_WIDE_CONTENT_WIDTH : undefined}
+        alignSelf="center"
+      >
+        {aside && (
+          <YStack width="40%">
+            <ScreenScrollView contentContainerStyle={styles.aside}>{aside}</ScreenScrollView>
+          </YStack>
+        )}
+        <YStack flex={1}>{children}</YStack>
+      </XStack>
     </KeyboardAvoidingView>
   );
 }
 
 /** A tab with a large title. Its scrolling content pads its end with `useDockInset()`. */
 export function TabScreen({ title, actions, children }: ScreenProps): ReactElement {
+  usePageTitle(title);
   const header = (
     <>
       <Text
@@ -70,12 +103,25 @@ export function TabScreen({ title, actions, children }: ScreenProps): ReactEleme
 }
 
 /** A screen pushed over the tabs, with a back button. */
-export function StackScreen({ title, actions, children }: ScreenProps): ReactElement {
+export function StackScreen({
+  title,
+  actions,
+  ...frameProps
+}: ScreenProps & FrameOptions): ReactElement {
   const goBack = useGoBack();
+  usePageTitle(title);
+  useEscapeKey(goBack);
   const header = (
     <>
       <IconButton icon="chevron-back" label="Back" onPress={goBack} />
-      <Text variant="headline" role="heading" isCentered numberOfLines={2} style={styles.title}>
+      <Text
+        variant="headline"
+        role="heading"
+        isCentered
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       <XStack minWidth={MIN_TOUCH_SIZE} gap="$sm">
@@ -83,7 +129,7 @@ export function StackScreen({ title, actions, children }: ScreenProps): ReactEle
       </XStack>
     </>
   );
-  return <ScreenFrame header={header}>{children}</ScreenFrame>;
+  return <ScreenFrame header={header} {...frameProps} />;
 }
 
 /** A screen's scrolling column. A tab passes `useDockInset()` as `bottomInset`. */
@@ -109,5 +155,6 @@ export function ScreenScrollView({
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   title: { flex: 1 },
+  aside: { justifyContent: 'center' },
   content: { ...CONTENT_COLUMN_STYLE, flexGrow: 1, gap: SPACE.lg },
 });

@@ -15,9 +15,15 @@ interface SearchFieldProps {
   value: string;
   onChange(value: string): void;
   maxLength?: number;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, maxLength }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -37,7 +43,6 @@ export function SearchField({ label, value, onChange, maxLength }: SearchFieldPr
         placeholder={label}
         placeholderTextColor={colors.secondaryText}
         value={value}
-        maxLength={maxLength}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -45,6 +50,7 @@ export function SearchField({ label, value, onChange, maxLength }: SearchFieldPr
         autoCorrect={false}
         enterKeyHint="search"
         style={[styles.input, { color: colors.text }]}
+        {...inputProps}
       />
       {value !== '' && (
         <IconButton

@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.inset }]}
+      style={[styles.track, { backgroundColor: colors.track }]}
     >
       {options.map((option) => (
         <Touchable
@@ -49,6 +49,8 @@ export function SegmentedControl<Value extends string | number>({
             variant="row"
             tone={option.value === value ? 'text' : 'secondaryText'}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             isCentered
           >
             {option.label}

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIXED_COLORS } from '@/constants/colors';
 import { MAX_FORM_WIDTH, RADIUS, SPACE, TWO_COLUMN_MIN_WIDTH } from '@/constants/layout';
 import { ColorsContext, useColors } from '@/hooks/use-colors';
+import { useIsPresented } from '@/hooks/use-is-presented';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -35,16 +36,17 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
     screenColors.scheme === 'dark'
       ? { ...screenColors, background: screenColors.card, card: screenColors.inset }
       : screenColors;
+  const isPresented = useIsPresented(isOpen);
   const insets = useSafeAreaInsets();
   const isDialog = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
   return (
     <Modal
-      visible={isOpen}
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -52,7 +54,11 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
         behavior="padding"
         style={[
           styles.scrim,
-          { paddingTop: insets.top + SPACE.md },
+          {
+            paddingTop: insets.top + SPACE.md,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
           isDialog && styles.dialogScrim,
         ]}
       >
@@ -63,6 +69,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
           style={StyleSheet.absoluteFill}
         />
         <Animated.View
+          onAccessibilityEscape={onClose}
           entering={isDialog ? undefined : SlideInDown.duration(ENTER_DURATION_MS)}
           style={[styles.sheet, { backgroundColor: colors.background }, isDialog && styles.dialog]}
         >

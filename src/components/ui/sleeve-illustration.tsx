@@ -10,7 +10,10 @@ import { VinylDisc } from './vinyl-disc';
 
 const DISC_RATIO = 0.94;
 const DISC_OVERHANG_RATIO = 0.45;
-const ICON_RATIO = 0.42;
+const RADIUS_RATIO = 0.08;
+const ICON_RATIO = 0.36;
+/** The marks that a record wears into its sleeve. */
+const RING_RATIOS = [0.88, 0.62];
 
 /** A record halfway out of a sleeve that has `icon` as its cover. */
 export function SleeveIllustration({
@@ -32,8 +35,11 @@ export function SleeveIllustration({
         colors={FIXED_COLORS.brandGradient}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
-        style={[styles.sleeve, { width: size, height: size }]}
+        style={[styles.sleeve, { width: size, height: size, borderRadius: size * RADIUS_RATIO }]}
       >
+        {RING_RATIOS.map((ratio) => (
+          <View key={ratio} style={[styles.ring, { width: size * ratio, height: size * ratio }]} />
+        ))}
         <Icon name={icon} size={size * ICON_RATIO} color={FIXED_COLORS.white} />
       </LinearGradient>
     </View>
@@ -43,10 +49,15 @@ export function SleeveIllustration({
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
   disc: { position: 'absolute', right: 0 },
+  ring: {
+    position: 'absolute',
+    borderRadius: RADIUS.pill,
+    backgroundColor: FIXED_COLORS.white,
+    opacity: 0.1,
+  },
   sleeve: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.sm,
     boxShadow: SHADOWS.floating,
   },
 });

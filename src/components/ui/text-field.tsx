@@ -6,6 +6,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/layout';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
+import { ErrorText } from './error-text';
 import { Text } from './text';
 
 interface TextFieldProps extends TextInputProps {
@@ -36,11 +37,7 @@ export function TextField({
         ]}
         {...inputProps}
       />
-      {errorMessage !== undefined && (
-        <Text variant="caption" tone="danger" role="alert">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage !== undefined && <ErrorText message={errorMessage} />}
     </YStack>
   );
 }

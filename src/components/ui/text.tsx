@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { getTextStyle, type TextVariant } from '@/constants/typography';
+import { getTextStyle, MAX_TITLE_FONT_SCALE, type TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { useScale } from '@/hooks/use-scale';
 
@@ -21,9 +21,14 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const color = useColors()[tone];
-  const variantStyle = getTextStyle(variant, useScale());
+  const scale = useScale();
+  const variantStyle = getTextStyle(variant, scale);
+  const isTitle = variant === 'largeTitle' || variant === 'title';
   return (
     <NativeText
+      // The device's text size does not apply to the TV.
+      allowFontScaling={scale === 1}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : undefined}
       style={[variantStyle, { color }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
     />

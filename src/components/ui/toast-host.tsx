@@ -16,8 +16,10 @@ const DURATION_PER_CHARACTER_MS = 60;
 const ACTION_DURATION_MS = 6000;
 
 export function ToastHost(): ReactElement | null {
-  const { toasts } = useRuntime();
-  const toast = useStore(toasts.store, (state) => state.toast);
+  const { modalQueue, toasts } = useRuntime();
+  // A sheet is drawn above every toast, so the toast waits for it to close.
+  const isCovered = useStore(modalQueue.store, (state) => state.presentedId !== null);
+  const toast = useStore(toasts.store, (state) => (isCovered ? null : state.toast));
   const bottom = useDockInset();
 
   useEffect(() => {

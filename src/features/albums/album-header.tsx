@@ -10,7 +10,7 @@ import { useScale } from '@/hooks/use-scale';
 
 const COVER_SIZE = 112;
 
-interface AlbumHeaderProps {
+export interface AlbumHeaderProps {
   artUrl: string | null;
   title: string;
   artist: string;

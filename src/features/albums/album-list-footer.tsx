@@ -3,10 +3,11 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState, LoadingState } from '@/components/ui/empty-state';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ExternalLink } from '@/components/ui/external-link';
 import { Notice } from '@/components/ui/notice';
 
+import { AlbumRowPlaceholders } from './album-row-placeholders';
 import { LookupErrorState } from './lookup-error-state';
 import type { AlbumListQuery } from './use-album-list';
 
@@ -29,7 +30,7 @@ export function AlbumListFooter({
     />
   );
 
-  if (listQuery.isFetching) return <LoadingState label="Finding albums" />;
+  if (listQuery.isFetching) return <AlbumRowPlaceholders />;
   if (listQuery.error) return <LookupErrorState error={listQuery.error} onRetry={retry} />;
   if (!listQuery.data) {
     return (
@@ -37,7 +38,9 @@ export function AlbumListFooter({
         icon="search"
         title="Which record is it?"
         message="The catalogue number or barcode on the sleeve finds your exact pressing."
-      />
+      >
+        {typeInButton}
+      </EmptyState>
     );
   }
   const { attribution, isPartial } = listQuery.data.pages[0];
@@ -53,7 +56,7 @@ export function AlbumListFooter({
     );
   }
   return (
-    <YStack gap="$ms" paddingTop="$md">
+    <YStack gap="$ms" padding="$sm" paddingTop="$md">
       {isPartial && (
         <Notice
           icon="cloud-offline-outline"

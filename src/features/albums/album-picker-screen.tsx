@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { YStack } from '@tamagui/stacks';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,11 +33,14 @@ export function AlbumPickerScreen(): ReactElement {
   const [inputText, setInputText] = useState('');
   const searchText = useDebouncedValue(inputText.trim(), SEARCH_DEBOUNCE_MS);
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
+  const isLearning = useLocalSearchParams<{ purpose?: string }>().purpose === 'learn';
   // After Not found, the song on screen is no longer the one that is playing.
-  const song = useNowPlaying(({ status, song }) => (status === 'notFound' ? null : song));
+  const song = useNowPlaying(({ status, song }) =>
+    isLearning || status === 'notFound' ? null : song,
+  );
   const otherAlbums = useOtherAlbums();
   const listQuery = useAlbumList(searchText, song?.albumId ?? null);
-  const { chooseAlbum, pendingId } = useChooseAlbum(song !== null);
+  const { chooseAlbum, pendingId } = useChooseAlbum({ hasCurrentSong: song !== null, isLearning });
 
   const listedAlbums = listQuery.data?.pages.flatMap((page) => page.results) ?? [];
   const items =
@@ -68,12 +72,13 @@ export function AlbumPickerScreen(): ReactElement {
   }
 
   return (
-    <StackScreen title="Choose the album">
+    <StackScreen title={isLearning ? 'Choose the record to learn' : 'Choose the album'}>
       <YStack {...CONTENT_COLUMN_STYLE} paddingBottom="$sm">
         <SearchField
           label="Artist, title, cat. no. or barcode"
           value={inputText}
           maxLength={MAX_SEARCH_LENGTH}
+          autoFocus={song === null}
           onChange={setInputText}
         />
       </YStack>

@@ -11,10 +11,13 @@ import { ICON_SIZE, RADIUS, SPACE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import type { AlbumSummary } from '@/lib/api/api-types';
 import { requestData } from '@/lib/api/request-data';
+import { runWithTimeout } from '@/lib/api/run-with-timeout';
 import { formatCount, joinDetails } from '@/lib/format';
 import { useRuntime } from '@/runtime/runtime-context';
 
-const COVER_SIZE = 64;
+import { LOOKUP_TIMEOUT_MS } from './album-queries';
+
+export const ROW_COVER_SIZE = 72;
 
 /** Discogs lists carry no track count. The request is aborted when its row scrolls away. */
 function useTrackCount({ id, trackCount }: AlbumSummary): number | undefined {
@@ -22,8 +25,13 @@ function useTrackCount({ id, trackCount }: AlbumSummary): number | undefined {
   const countQuery = useQuery({
     queryKey: ['track-count', id],
     enabled: trackCount === null,
-    queryFn: ({ signal }) =>
-      requestData(api.GET('/albums/{id}/track-count', { params: { path: { id } }, signal })),
+    queryFn: ({ signal: querySignal }) =>
+      runWithTimeout(LOOKUP_TIMEOUT_MS, (timeoutSignal) => {
+        const signal = AbortSignal.any([querySignal, timeoutSignal]);
+        return requestData(
+          api.GET('/albums/{id}/track-count', { params: { path: { id } }, signal }),
+        );
+      }),
   });
   return trackCount ?? countQuery.data?.trackCount;
 }
@@ -38,27 +46,30 @@ interface AlbumRowProps {
 export function AlbumRow({ album, isCurrent, isLoading, onPress }: AlbumRowProps): ReactElement {
   const colors = useColors();
   const trackCount = useTrackCount(album);
-  const pressingDetails = joinDetails([album.format, album.label, album.catalogNo, album.country]);
+  const detailLines = [
+    joinDetails([album.label, album.catalogNo, album.country]),
+    joinDetails([trackCount && formatCount(trackCount, 'track'), album.format]),
+  ].filter((line) => line !== '');
   return (
     <Touchable
-      aria-selected={isCurrent}
+      isCurrent={isCurrent}
       aria-busy={isLoading}
       onPress={onPress}
       style={[styles.row, isCurrent && { backgroundColor: colors.accentSoft }]}
     >
-      <Artwork artUrl={album.thumbnailUrl} size={COVER_SIZE} />
-      <YStack flex={1} gap="$xxs">
+      <Artwork artUrl={album.thumbnailUrl} size={ROW_COVER_SIZE} />
+      <YStack flex={1}>
         <Text variant="row" tone={isCurrent ? 'accent' : 'text'} numberOfLines={2}>
           {album.title}
         </Text>
         <Text variant="caption" numberOfLines={2}>
-          {joinDetails([album.artist, album.year, trackCount && formatCount(trackCount, 'track')])}
+          {joinDetails([album.artist, album.year])}
         </Text>
-        {pressingDetails !== '' && (
-          <Text variant="caption" tone="secondaryText" numberOfLines={2}>
-            {pressingDetails}
+        {detailLines.map((line) => (
+          <Text key={line} variant="caption" tone="secondaryText" numberOfLines={2}>
+            {line}
           </Text>
-        )}
+        ))}
       </YStack>
       {isLoading && <ActivityIndicator color={colors.accent} />}
       {isCurrent && <Icon name="checkmark-circle" size={ICON_SIZE.lg} tone="accent" />}
@@ -72,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.ms,
     padding: SPACE.sm,
+    marginBottom: SPACE.xs,
     borderRadius: RADIUS.md,
   },
 });

@@ -5,18 +5,21 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { LoadingState } from '@/components/ui/empty-state';
-import { Notice } from '@/components/ui/notice';
 import { ScreenScrollView, StackScreen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useSetting } from '@/features/settings/use-setting';
+import { useHasTwoColumns } from '@/hooks/use-has-two-columns';
 import type { Album, Track } from '@/lib/api/api-types';
 import { joinDetails } from '@/lib/format';
 import { useRuntime } from '@/runtime/runtime-context';
 
-import { AlbumHeader } from './album-header';
+import { AlbumColorsProvider } from './album-colors-provider';
+import { AlbumHero } from './album-hero';
 import { createAlbumQuery } from './album-queries';
 import { LookupErrorState } from './lookup-error-state';
 import { TrackList } from './track-list';
+
+const MAX_BUTTON_WIDTH = 400;
 
 function AlbumDetails({ album, pressingId }: { album: Album; pressingId: string }): ReactElement {
   const router = useRouter();
@@ -30,25 +33,20 @@ function AlbumDetails({ album, pressingId }: { album: Album; pressingId: string 
   }
 
   return (
-    <ScreenScrollView>
-      <AlbumHeader
-        {...album}
-        details={joinDetails([album.year, album.format, album.label, album.catalogNo])}
-      />
-      <Notice
-        icon="bulb-outline"
-        title="Recognise it next time"
-        message="Play each side once and Gatefold will know this record."
-      >
+    <>
+      <YStack gap="$sm" width="100%" maxWidth={MAX_BUTTON_WIDTH} alignSelf="center">
         <Button
           label="Learn this record"
-          variant="secondary"
+          icon="bulb"
           onPress={() => router.push({ pathname: '/learn', params: { albumId: pressingId } })}
         />
-      </Notice>
+        <Text variant="caption" tone="secondaryText" isCentered>
+          Play each side once and Gatefold will know it.
+        </Text>
+      </YStack>
       <YStack gap="$ms">
         <Text variant="section" role="heading">
-          Tap the track that’s playing
+          Or tap the track that’s playing
         </Text>
         <TrackList
           album={album}
@@ -57,23 +55,35 @@ function AlbumDetails({ album, pressingId }: { album: Album; pressingId: string 
           onTrackPress={startTrack}
         />
       </YStack>
-    </ScreenScrollView>
+    </>
   );
 }
 
 /** An album chosen by hand: the user starts it at a track, or has Gatefold learn it. */
 export function AlbumScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const albumQuery = useQuery(createAlbumQuery(useRuntime().services.api, id));
+  const { data: album, error, refetch } = useQuery(createAlbumQuery(useRuntime().services.api, id));
+  const hasTwoColumns = useHasTwoColumns();
+  const hero = album && (
+    <AlbumHero
+      {...album}
+      details={joinDetails([album.year, album.format, album.label, album.catalogNo])}
+    />
+  );
   return (
-    <StackScreen title="Album">
-      {albumQuery.data ? (
-        <AlbumDetails album={albumQuery.data} pressingId={id} />
-      ) : albumQuery.error ? (
-        <LookupErrorState error={albumQuery.error} onRetry={() => void albumQuery.refetch()} />
-      ) : (
-        <LoadingState label="Loading the album" />
-      )}
-    </StackScreen>
+    <AlbumColorsProvider album={album}>
+      <StackScreen title="Album" aside={hasTwoColumns && hero} isTinted>
+        <ScreenScrollView contentContainerStyle={hasTwoColumns && { justifyContent: 'center' }}>
+          {!hasTwoColumns && hero}
+          {album ? (
+            <AlbumDetails album={album} pressingId={id} />
+          ) : error ? (
+            <LookupErrorState error={error} onRetry={() => void refetch()} />
+          ) : (
+            <LoadingState label="Loading the album" />
+          )}
+        </ScreenScrollView>
+      </StackScreen>
+    </AlbumColorsProvider>
   );
 }

@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { ExternalLink } from '@/components/ui/external-link';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/layout';
+import { CONTROL_HEIGHT, ICON_SIZE, RADIUS, SPACE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import type { Album, Track } from '@/lib/api/api-types';
 import { formatApproximateDuration } from '@/lib/format';
@@ -32,7 +33,7 @@ function TrackRow({
   const detailTone = isCurrent ? 'accent' : 'secondaryText';
   return (
     <Touchable
-      aria-selected={isCurrent}
+      isCurrent={isCurrent}
       accessibilityHint={hint}
       onPress={onPress}
       style={[styles.row, isCurrent && { backgroundColor: colors.accentSoft }]}
@@ -50,6 +51,7 @@ function TrackRow({
           </Text>
         )}
       </YStack>
+      {isCurrent && <Icon name="volume-medium" size={ICON_SIZE.sm} tone="accent" />}
       <Text variant="time" tone={detailTone}>
         {formatApproximateDuration(track.durationMs, track.isDurationEstimated)}
       </Text>

@@ -13,7 +13,13 @@ interface AlbumChooser {
 }
 
 /** Lays the current song out on the chosen album. When it cannot, the user picks the track. */
-export function useChooseAlbum(hasCurrentSong: boolean): AlbumChooser {
+export function useChooseAlbum({
+  hasCurrentSong,
+  isLearning,
+}: {
+  hasCurrentSong: boolean;
+  isLearning: boolean;
+}): AlbumChooser {
   const router = useRouter();
   const goBack = useGoBack();
   const { services, queryClient, listening, albums, toasts } = useRuntime();
@@ -23,6 +29,7 @@ export function useChooseAlbum(hasCurrentSong: boolean): AlbumChooser {
   const openAlbum = (id: string): void => router.push({ pathname: '/album', params: { id } });
 
   function chooseAlbum(id: string): void {
+    if (isLearning) return router.push({ pathname: '/learn', params: { albumId: id } });
     if (!hasCurrentSong) return openAlbum(id);
     albumLoad.mutate(id, {
       onSuccess(album) {

@@ -1,23 +1,19 @@
-import { XStack, YStack } from '@tamagui/stacks';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { LoadingState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
+import { IntroScreen } from '@/components/ui/intro-screen';
 import { Notice } from '@/components/ui/notice';
-import { CONTENT_COLUMN_STYLE, ScreenScrollView } from '@/components/ui/screen';
-import { SleeveIllustration } from '@/components/ui/sleeve-illustration';
-import { Text } from '@/components/ui/text';
-import { TintedBackground } from '@/components/ui/tinted-background';
-import { MAX_FORM_WIDTH, SPACE } from '@/constants/layout';
+import { RowGroup } from '@/components/ui/row-group';
+import { useEscapeKey } from '@/hooks/use-escape-key';
 import { useGoBack } from '@/hooks/use-go-back';
+import { usePageTitle } from '@/hooks/use-page-title';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import { PlanChooser } from './plan-chooser';
-import { describeQuota } from './quota-text';
+import { QuotaRow } from './quota-row';
+import { RecentCovers } from './recent-covers';
 import { useQuotaStatus } from './use-quota-status';
 import { useRestorePurchases } from './use-restore-purchases';
 
@@ -52,9 +48,10 @@ function Plans(): ReactElement {
 export function PaywallScreen(): ReactElement {
   const { toasts } = useRuntime();
   const goBack = useGoBack();
-  const insets = useSafeAreaInsets();
   const quotaStatus = useQuotaStatus();
   const { restore, isRestoring } = useRestorePurchases();
+  usePageTitle('Plans');
+  useEscapeKey(goBack);
 
   const isSubscribed = quotaStatus.kind === 'subscribed';
   const handleSubscribed = useEffectEvent(() => {
@@ -66,38 +63,17 @@ export function PaywallScreen(): ReactElement {
   }, [isSubscribed]);
 
   return (
-    <YStack flex={1} paddingTop={insets.top + SPACE.ms}>
-      <TintedBackground />
-      <XStack {...CONTENT_COLUMN_STYLE} justifyContent="flex-end">
-        <IconButton icon="close" label="Close" onPress={goBack} />
-      </XStack>
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <YStack alignItems="center" gap="$sm">
-          <YStack paddingBottom="$ms">
-            <SleeveIllustration icon="infinite" />
-          </YStack>
-          <Text variant="title" role="heading" isCentered>
-            Gatefold Unlimited
-          </Text>
-          <Text tone="secondaryText" isCentered>
-            Play every record you own, with its sides, liner notes and visuals.
-          </Text>
-          <Text variant="row" tone="accent" isCentered>
-            {describeQuota(quotaStatus)}
-          </Text>
-        </YStack>
-        <Plans />
-        <Button
-          label="Restore purchases"
-          variant="plain"
-          isLoading={isRestoring}
-          onPress={restore}
-        />
-      </ScreenScrollView>
-    </YStack>
+    <IntroScreen
+      title="Gatefold Unlimited"
+      message="Play every record you own, with its sides, liner notes and visuals."
+      renderImage={(size) => <RecentCovers size={size} />}
+      onClose={goBack}
+    >
+      <RowGroup>
+        <QuotaRow />
+      </RowGroup>
+      <Plans />
+      <Button label="Restore purchases" variant="plain" isLoading={isRestoring} onPress={restore} />
+    </IntroScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { maxWidth: MAX_FORM_WIDTH, justifyContent: 'center' },
-});

@@ -1,36 +1,33 @@
-import { YStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { RadioRow } from '@/components/ui/row';
-import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import type { Plan } from './billing';
+import { PlanCard } from './plan-card';
 import { PLAN_TEXTS } from './quota-text';
 
 export function PlanChooser({ plans }: { plans: Plan[] }): ReactElement {
   const { subscription } = useRuntime();
   const [selectedPlan, setSelectedPlan] = useState(plans[0]);
   const purchase = useMutation({ mutationFn: () => subscription.purchase(selectedPlan.id) });
-  const describePrice = ({ id, price }: Plan): string => `${price} a ${PLAN_TEXTS[id].period}`;
 
   return (
     <YStack gap="$ms">
-      <RowGroup>
+      <XStack role="radiogroup" aria-label="Plan" flexWrap="wrap" gap="$ms">
         {plans.map((plan) => (
-          <RadioRow
+          <PlanCard
             key={plan.id}
-            title={PLAN_TEXTS[plan.id].name}
-            subtitle={describePrice(plan)}
+            plan={plan}
             isSelected={plan.id === selectedPlan.id}
             onSelect={() => setSelectedPlan(plan)}
           />
         ))}
-      </RowGroup>
+      </XStack>
       {purchase.isError && (
         <Notice
           icon="alert-circle-outline"
@@ -48,7 +45,7 @@ export function PlanChooser({ plans }: { plans: Plan[] }): ReactElement {
       )}
       <Button label="Subscribe" isLoading={purchase.isPending} onPress={() => purchase.mutate()} />
       <Text variant="caption" tone="secondaryText" isCentered>
-        {`${describePrice(selectedPlan)}, renewing until you cancel.`}
+        {`${selectedPlan.price} a ${PLAN_TEXTS[selectedPlan.id].period}, renewing until you cancel.`}
       </Text>
     </YStack>
   );

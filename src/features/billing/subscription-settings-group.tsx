@@ -1,56 +1,21 @@
-import { XStack } from '@tamagui/stacks';
-import { format } from 'date-fns';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useStore } from 'zustand';
 
-import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
-import { useRuntime } from '@/runtime/runtime-context';
 
-import type { Entitlement } from './billing';
-import { FREE_RECORDS_PER_MONTH } from './quota-rules';
-import { describeQuota, PLAN_TEXTS } from './quota-text';
+import { QuotaRow } from './quota-row';
 import { useQuotaStatus } from './use-quota-status';
 import { useRestorePurchases } from './use-restore-purchases';
 
-const STATUS_TITLES = { subscribed: 'Gatefold Unlimited', trial: 'Free trial', free: 'Free plan' };
-
-function describeEntitlement({ plan, expiresAt }: Entitlement): string {
-  const planName = plan ? `${PLAN_TEXTS[plan].name} plan` : 'Subscribed';
-  return expiresAt ? `${planName}, paid until ${format(expiresAt, 'd MMMM yyyy')}` : planName;
-}
-
-function UsedRecordIcons({ usedCount }: { usedCount: number }): ReactElement {
-  return (
-    <XStack>
-      {Array.from({ length: FREE_RECORDS_PER_MONTH }, (_, index) =>
-        index < usedCount ? (
-          <Icon key={index} name="disc" tone="accent" />
-        ) : (
-          <Icon key={index} name="ellipse-outline" tone="secondaryText" />
-        ),
-      )}
-    </XStack>
-  );
-}
-
 export function SubscriptionSettingsGroup(): ReactElement {
   const router = useRouter();
-  const entitlement = useStore(useRuntime().subscription.store);
-  const status = useQuotaStatus();
+  const isSubscribed = useQuotaStatus().kind === 'subscribed';
   const { restore, isRestoring } = useRestorePurchases();
-  const isSubscribed = status.kind === 'subscribed';
   return (
     <RowGroup title="Plan">
-      <Row
-        icon="albums-outline"
-        title={STATUS_TITLES[status.kind]}
-        subtitle={isSubscribed ? describeEntitlement(entitlement) : describeQuota(status)}
-        accessory={status.kind === 'free' && <UsedRecordIcons usedCount={status.usedCount} />}
-      />
+      <QuotaRow />
       {!isSubscribed && (
         <Row
           icon="infinite"
@@ -62,7 +27,7 @@ export function SubscriptionSettingsGroup(): ReactElement {
       <Row
         icon="refresh"
         title="Restore purchases"
-        accessory={isRestoring && <ActivityIndicator />}
+        accessory={isRestoring && <ActivityIndicator aria-label="Restoring" />}
         onPress={restore}
       />
     </RowGroup>

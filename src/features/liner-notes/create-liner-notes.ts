@@ -25,6 +25,7 @@ export interface LinerNotesLibrary {
   cache: NotesCache;
   /** A query that fetches the notes and saves them on the device. */
   createQuery(pressingId: string): UseQueryOptions<LinerNotes, Error, LinerNotes, string[]>;
+  deleteLocalData(): Promise<void>;
   stop(): void;
 }
 
@@ -44,6 +45,8 @@ export async function createLinerNotes({
   nowPlayingStore,
 }: LinerNotesDependencies): Promise<LinerNotesLibrary> {
   const cache = await openNotesCache(storage);
+  /** Tells a request that began before `deleteLocalData` not to save its notes. */
+  let deletionCount = 0;
 
   async function saveNotes(pressingId: string, notes: LinerNotes): Promise<void> {
     const savedSourceFailures = (await cache.read(pressingId))?.notes.unavailableSources;
@@ -56,11 +59,13 @@ export async function createLinerNotes({
     queryOptions({
       queryKey: ['liner-notes', pressingId],
       async queryFn() {
+        const initialDeletionCount = deletionCount;
         const notes = await runWithTimeout(LOOKUP_TIMEOUT_MS, (signal) =>
           requestData(
             api.GET('/albums/{id}/notes', { params: { path: { id: pressingId } }, signal }),
           ),
         );
+        if (deletionCount !== initialDeletionCount) return notes;
         await saveNotes(pressingId, notes).catch((error) =>
           storage.reportFault('writeFailed', error),
         );
@@ -68,12 +73,23 @@ export async function createLinerNotes({
       },
     });
 
-  const stop = nowPlayingStore.subscribe(({ album }, previous) => {
-    if (album === null || album === previous.album) return;
-    const pressingId = getPressingId({ albumId: album.id, sourceId: album.sourceId });
-    void queryClient.prefetchQuery(createQuery(pressingId));
+  const stop = nowPlayingStore.subscribe(({ album, song }, previous) => {
+    if (album === null) return;
+    const query = createQuery(getPressingId({ albumId: album.id, sourceId: album.sourceId }));
+    const isRetryDue =
+      song !== previous.song && queryClient.getQueryState(query.queryKey)?.status === 'error';
+    if (album !== previous.album || isRetryDue) void queryClient.prefetchQuery(query);
   });
 
   const remoteStore = createStore<NotesRemoteState>(() => ({ openAlbum: null, scrollFraction: 0 }));
-  return { remoteStore, cache, createQuery, stop };
+  return {
+    remoteStore,
+    cache,
+    createQuery,
+    deleteLocalData() {
+      deletionCount++;
+      return cache.clear();
+    },
+    stop,
+  };
 }

@@ -7,9 +7,9 @@ import { SPACE } from '@/constants/layout';
 import { AlbumHeader } from '@/features/albums/album-header';
 import { useScale } from '@/hooks/use-scale';
 import type { LinerNotes } from '@/lib/api/api-types';
-import { formatCount, joinDetails } from '@/lib/format';
 
 import { CreditCards } from './credit-cards';
+import { describeAlbum } from './describe-album';
 import { NotesCard } from './notes-card';
 import type { NotesAnchor, NotesSection } from './notes-sections';
 import { PressingCards } from './pressing-cards';
@@ -18,8 +18,8 @@ import { TrackCard } from './track-card';
 
 interface LinerNotesContentProps {
   notes: LinerNotes;
-  /** Shown below the album's header. */
-  notices?: ReactNode;
+  /** Defaults to the album's cover and titles. */
+  header?: ReactNode;
   highlightedPosition?: number;
   /** Receives the view of each anchor, or null when it unmounts. */
   onAnchorRef?(anchor: NotesAnchor, view: View | null): void;
@@ -28,7 +28,7 @@ interface LinerNotesContentProps {
 /** The notes as one column, for the device and, within a `ScaleContext`, for the TV. */
 export function LinerNotesContent({
   notes,
-  notices,
+  header,
   highlightedPosition,
   onAnchorRef,
 }: LinerNotesContentProps): ReactElement {
@@ -58,11 +58,7 @@ export function LinerNotesContent({
 
   return (
     <View style={{ gap: SPACE.lg * scale }}>
-      <AlbumHeader
-        {...notes}
-        details={joinDetails([notes.year, formatCount(notes.tracks.length, 'track')])}
-      />
-      {notices}
+      {header ?? <AlbumHeader {...notes} details={describeAlbum(notes)} />}
       {notes.credits.length > 0 &&
         renderSection('Credits', <CreditCards credits={notes.credits} />)}
       {notes.albumStory !== null &&

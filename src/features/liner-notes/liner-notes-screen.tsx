@@ -3,22 +3,23 @@ import { useEffect, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState, LoadingState } from '@/components/ui/empty-state';
-import { StackScreen } from '@/components/ui/screen';
+import { ScreenScrollView, StackScreen } from '@/components/ui/screen';
+import { AlbumColorsProvider } from '@/features/albums/album-colors-provider';
+import { AlbumHero } from '@/features/albums/album-hero';
+import { useHasTwoColumns } from '@/hooks/use-has-two-columns';
 import { useRuntime } from '@/runtime/runtime-context';
 
+import { describeAlbum } from './describe-album';
 import { NotesNotices } from './notes-notices';
 import { NotesReader } from './notes-reader';
 import { useLinerNotes, type LinerNotesResult } from './use-liner-notes';
 
-function NotesBody({
-  result,
-  trackPosition,
-}: {
-  result: LinerNotesResult;
-  trackPosition?: number;
-}): ReactElement {
-  const retryButton = <Button label="Try again" variant="secondary" onPress={result.retry} />;
-  switch (result.status) {
+function NotesPlaceholder({
+  status,
+  retry,
+}: Exclude<LinerNotesResult, { status: 'loaded' }>): ReactElement {
+  const retryButton = <Button label="Try again" variant="secondary" onPress={retry} />;
+  switch (status) {
     case 'loading':
       return <LoadingState label="Opening the sleeve" />;
     case 'offline':
@@ -41,20 +42,6 @@ function NotesBody({
           {retryButton}
         </EmptyState>
       );
-    case 'loaded':
-      return (
-        <NotesReader
-          notes={result.notes}
-          trackPosition={trackPosition}
-          notices={
-            <NotesNotices
-              notes={result.notes}
-              savedAtMs={result.savedAtMs}
-              onRetry={result.retry}
-            />
-          }
-        />
-      );
   }
 }
 
@@ -67,6 +54,7 @@ export function LinerNotesScreen(): ReactElement {
   const { albumId } = params;
   const sourceId = Number(params.sourceId) || null;
   const result = useLinerNotes({ albumId, sourceId });
+  const hasTwoColumns = useHasTwoColumns();
   const { remoteStore } = useRuntime().linerNotes;
 
   useEffect(() => {
@@ -74,9 +62,32 @@ export function LinerNotesScreen(): ReactElement {
     return () => remoteStore.setState({ openAlbum: null });
   }, [remoteStore, albumId, sourceId]);
 
+  const notes = result.status === 'loaded' ? result.notes : undefined;
+  const hero = notes && <AlbumHero {...notes} details={describeAlbum(notes)} />;
   return (
-    <StackScreen title="Liner Notes">
-      <NotesBody result={result} trackPosition={Number(params.trackPosition) || undefined} />
-    </StackScreen>
+    <AlbumColorsProvider album={notes}>
+      <StackScreen title="Liner Notes" aside={hasTwoColumns && hero} isTinted>
+        {result.status === 'loaded' ? (
+          <NotesReader
+            notes={result.notes}
+            trackPosition={Number(params.trackPosition) || undefined}
+            header={
+              <>
+                {!hasTwoColumns && hero}
+                <NotesNotices
+                  notes={result.notes}
+                  savedAtMs={result.savedAtMs}
+                  onRetry={result.retry}
+                />
+              </>
+            }
+          />
+        ) : (
+          <ScreenScrollView>
+            <NotesPlaceholder {...result} />
+          </ScreenScrollView>
+        )}
+      </StackScreen>
+    </AlbumColorsProvider>
   );
 }

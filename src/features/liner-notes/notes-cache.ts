@@ -4,6 +4,7 @@ import type { LinerNotes } from '@/lib/api/api-types';
 import {
   openPersistedStore,
   readStoredValue,
+  removeStoredValues,
   writeStoredValue,
   type DeviceStorage,
   type StoredFormat,
@@ -11,6 +12,7 @@ import {
 
 /** At up to three bytes a character, this stays within half of AsyncStorage's 6 MB on Android. */
 export const MAX_CACHED_CHARACTER_COUNT = 1_000_000;
+const ENTRY_KEY_PREFIX = 'liner-notes.';
 
 const indexSchema = z.object({
   /** Most recently saved first. */
@@ -33,13 +35,14 @@ export interface NotesCache {
 const savedNotesSchema = z.object({
   notes: z.custom<LinerNotes>(
     (value) =>
-      z.object({ tracks: z.array(z.any()), credits: z.array(z.any()) }).safeParse(value).success,
+      z.object({ tracks: z.array(z.unknown()), credits: z.array(z.unknown()) }).safeParse(value)
+        .success,
   ),
   savedAtMs: z.number(),
 });
 
 function getEntryFormat(pressingId: string): StoredFormat<SavedNotes> {
-  return { key: `liner-notes.${pressingId}`, version: 1, schema: savedNotesSchema };
+  return { key: ENTRY_KEY_PREFIX + pressingId, version: 1, schema: savedNotesSchema };
 }
 
 export async function openNotesCache(storage: DeviceStorage): Promise<NotesCache> {
@@ -74,7 +77,7 @@ export async function openNotesCache(storage: DeviceStorage): Promise<NotesCache
       await writeStoredValue(storage, getEntryFormat(pressingId), savedNotes);
     },
     async clear() {
-      await removeEntries(indexStore.getState().entries);
+      await removeStoredValues(storage, (key) => key.startsWith(ENTRY_KEY_PREFIX));
       indexStore.setState({ entries: [] });
     },
   };

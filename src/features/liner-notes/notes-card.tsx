@@ -1,53 +1,80 @@
-import { XStack } from '@tamagui/stacks';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { YStack } from '@tamagui/stacks';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { Separator } from '@/components/ui/separator';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { useScale } from '@/hooks/use-scale';
 
-export function NotesCard({
-  isHighlighted = false,
-  children,
-}: {
+const HIGHLIGHT_WIDTH = 2;
+
+interface NotesCardProps {
+  title?: string;
   isHighlighted?: boolean;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function NotesCard({ title, isHighlighted, children }: NotesCardProps): ReactElement {
   const scale = useScale();
   const colors = useColors();
   return (
     <Card
-      gap={SPACE.sm * scale}
-      padding={SPACE.md * scale}
+      gap={SPACE.ms * scale}
+      padding={(SPACE.md - HIGHLIGHT_WIDTH) * scale}
       borderRadius={RADIUS.lg * scale}
-      borderWidth={scale}
-      borderColor={isHighlighted ? colors.accent : 'transparent'}
+      borderWidth={HIGHLIGHT_WIDTH * scale}
+      borderColor={isHighlighted ? colors.accent : colors.card}
     >
+      {title !== undefined && (
+        <Text variant="overline" tone="accent" role="heading">
+          {title}
+        </Text>
+      )}
       {children}
     </Card>
   );
 }
 
-/** A term and its description, side by side. */
-export function DefinitionRow({
-  term,
-  description,
-}: {
-  term: string;
-  description: string;
-}): ReactElement {
+interface DefinitionListProps {
+  entries: { term: string; description: string }[];
+  /** The column that is set in bold. */
+  emphasis: 'term' | 'description';
+}
+
+const PLAIN_TEXT = { variant: 'caption', tone: 'secondaryText' } as const;
+const BOLD_TEXT = { variant: 'row' } as const;
+
+/** Terms beside their descriptions, or above them when the device's text is large. */
+export function DefinitionList({ entries, emphasis }: DefinitionListProps): ReactElement {
+  const scale = useScale();
+  const isStacked = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE && scale === 1;
+  const [termText, descriptionText] =
+    emphasis === 'term' ? [BOLD_TEXT, PLAIN_TEXT] : [PLAIN_TEXT, BOLD_TEXT];
   return (
-    <XStack gap={SPACE.ms * useScale()} alignItems="baseline">
-      <Text variant="row" style={styles.column}>
-        {term}
-      </Text>
-      <Text variant="caption" tone="secondaryText" selectable style={styles.column}>
-        {description}
-      </Text>
-    </XStack>
+    <YStack gap={SPACE.sm * scale}>
+      {entries.map(({ term, description }, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Separator />}
+          <View accessible style={!isStacked && [styles.row, { gap: SPACE.md * scale }]}>
+            <Text {...termText} style={!isStacked && styles.term}>
+              {term}
+            </Text>
+            <Text {...descriptionText} selectable style={!isStacked && styles.description}>
+              {description}
+            </Text>
+          </View>
+        </Fragment>
+      ))}
+    </YStack>
   );
 }
 
-const styles = StyleSheet.create({ column: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline' },
+  term: { maxWidth: '60%' },
+  description: { flex: 1, textAlign: 'right' },
+});

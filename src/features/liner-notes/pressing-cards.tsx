@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/text';
 import type { ApiSchemas } from '@/lib/api/api-types';
 
-import { DefinitionRow, NotesCard } from './notes-card';
+import { DefinitionList, NotesCard } from './notes-card';
 
 export function PressingCards({
   pressing,
@@ -22,25 +22,24 @@ export function PressingCards({
   return (
     <>
       <NotesCard>
-        {details.map(({ role, name }, index) => (
-          <DefinitionRow key={index} term={role} description={String(name)} />
-        ))}
+        <DefinitionList
+          emphasis="description"
+          entries={details.map(({ role, name }) => ({ term: role, description: String(name) }))}
+        />
       </NotesCard>
       {pressing.matrixRunouts.length > 0 && (
-        <NotesCard>
-          <Text variant="overline" tone="accent" role="heading">
-            Matrix and runout
-          </Text>
-          {pressing.matrixRunouts.map(({ description, value }, index) => (
-            <DefinitionRow key={index} term={description ?? 'Runout'} description={value} />
-          ))}
+        <NotesCard title="Matrix and runout">
+          <DefinitionList
+            emphasis="description"
+            entries={pressing.matrixRunouts.map(({ description, value }) => ({
+              term: description ?? 'Runout',
+              description: value,
+            }))}
+          />
         </NotesCard>
       )}
       {pressing.notes !== null && (
-        <NotesCard>
-          <Text variant="overline" tone="accent" role="heading">
-            Release notes
-          </Text>
+        <NotesCard title="Release notes">
           <Text>{pressing.notes}</Text>
         </NotesCard>
       )}

@@ -23,7 +23,7 @@ export function Story({
   const scale = useScale();
   const heading = { ...getTextStyle('headline', scale), marginTop: SPACE.md * scale };
   const style = {
-    body: { ...getTextStyle('body', scale), color: colors.text },
+    body: { ...getTextStyle('story', scale), color: colors.text },
     paragraph: { marginTop: SPACE.xs * scale, marginBottom: SPACE.xs * scale },
     heading1: heading,
     heading2: heading,
@@ -38,12 +38,14 @@ export function Story({
         {text}
       </Markdown>
       {source && (
-        <XStack flexWrap="wrap" columnGap={SPACE.md * scale}>
+        <XStack justifyContent="space-between" columnGap={SPACE.md * scale}>
           <ExternalLink
             label={`Shortened from “${source.articleTitle}” on Wikipedia`}
             url={source.url}
           />
-          <ExternalLink label={source.license} url={source.licenseUrl} />
+          <YStack flexShrink={0} justifyContent="center">
+            <ExternalLink label={source.license} url={source.licenseUrl} />
+          </YStack>
         </XStack>
       )}
     </YStack>

@@ -1,11 +1,13 @@
-import { YStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/layout';
+import { useScale } from '@/hooks/use-scale';
 import type { LinerNotes } from '@/lib/api/api-types';
-import { joinDetails } from '@/lib/format';
 
-import { createCreditLines, getTrackCredits } from './credit-lines';
+import { CreditList } from './credit-cards';
+import { getTrackCredits } from './credit-lines';
 import { NotesCard } from './notes-card';
 import { Story } from './story';
 
@@ -17,29 +19,26 @@ interface TrackCardProps {
 
 export function TrackCard({ notes, track, isHighlighted }: TrackCardProps): ReactElement {
   const story = notes.songStories.find(({ position }) => position === track.position);
-  const creditLines = createCreditLines(getTrackCredits(notes.credits, track.position), {
-    hasTrackLabels: false,
-  });
+  const credits = getTrackCredits(notes.credits, track.position);
+  const scale = useScale();
   return (
     <NotesCard isHighlighted={isHighlighted}>
-      <YStack>
-        <Text variant="overline" tone="accent">
-          {joinDetails([track.positionLabel, track.artist !== notes.artist && track.artist])}
+      <XStack gap={SPACE.ms * scale} alignItems="baseline">
+        <Text variant="headline" tone="accent">
+          {track.positionLabel}
         </Text>
-        <Text variant="headline" role="heading">
-          {track.title}
-        </Text>
-      </YStack>
-      {creditLines.length > 0 && (
-        <YStack>
-          {creditLines.map(({ name, roles }) => (
-            <Text key={name} variant="caption" tone="secondaryText">
-              <Text variant="caption">{name}</Text>
-              {`  ${roles}`}
+        <YStack flex={1}>
+          <Text variant="headline" role="heading">
+            {track.title}
+          </Text>
+          {track.artist !== notes.artist && (
+            <Text variant="caption" tone="secondaryText">
+              {track.artist}
             </Text>
-          ))}
+          )}
         </YStack>
-      )}
+      </XStack>
+      {credits.length > 0 && <CreditList credits={credits} hasTrackLabels={false} />}
       {story && <Story text={story.text} source={story.source} />}
     </NotesCard>
   );

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { usePageTitle } from '@/hooks/use-page-title';
 
 export function NotFoundScreen(): ReactElement {
   const router = useRouter();
+  usePageTitle('Nothing here');
   return (
     <EmptyState
       icon="help"

@@ -68,7 +68,12 @@ export function TabBar({ width, selectedIndex, onSelect }: TabBarProps): ReactEl
 
   return (
     <GestureDetector gesture={drag}>
-      <GlassPanel role="tablist" collapsable={false} radius={TAB_BAR_HEIGHT / 2} style={styles.bar}>
+      <GlassPanel
+        role="tablist"
+        collapsable={false}
+        radius={TAB_BAR_HEIGHT / 2}
+        style={[styles.bar, { width }]}
+      >
         <Animated.View
           style={[
             styles.indicator,

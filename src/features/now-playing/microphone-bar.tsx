@@ -11,6 +11,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useNowPlaying } from '@/features/listening/use-now-playing';
 import { useSetting } from '@/features/settings/use-setting';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import { LevelMeter } from './level-meter';
@@ -24,6 +25,7 @@ export function MicrophoneBar(): ReactElement {
   const hasAccess = useStore(listening.microphoneStore, ({ access }) => access === 'granted');
   const isListening = micOn && hasAccess;
   const label = micOn && !hasAccess ? 'No mic access' : STATUS_LABELS[status];
+  useAnnouncement(label);
   return (
     <GlassPanel radius={RADIUS.xl}>
       <Touchable
@@ -61,6 +63,7 @@ const styles = StyleSheet.create({
     gap: SPACE.ms,
     paddingLeft: SPACE.md,
     paddingRight: SPACE.sm,
+    borderRadius: RADIUS.xl,
   },
   label: { flex: 1 },
 });

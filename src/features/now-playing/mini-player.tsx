@@ -9,7 +9,7 @@ import { GlassPanel } from '@/components/ui/glass-panel';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { MINI_PLAYER_HEIGHT, RADIUS, SPACE } from '@/constants/layout';
+import { SPACE } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import type { Progress } from '@/features/listening/now-playing';
 import { useNowPlaying } from '@/features/listening/use-now-playing';
@@ -55,7 +55,13 @@ function ProgressRing({ progress }: { progress: Progress }): ReactElement {
   );
 }
 
-export function MiniPlayer({ onPress }: { onPress(): void }): ReactElement | null {
+interface MiniPlayerProps {
+  width: number;
+  height: number;
+  onPress(): void;
+}
+
+export function MiniPlayer({ width, height, onPress }: MiniPlayerProps): ReactElement | null {
   const { settings } = useRuntime();
   const micOn = useSetting('micOn');
   const nowPlaying = useNowPlaying((state) => state);
@@ -65,7 +71,10 @@ export function MiniPlayer({ onPress }: { onPress(): void }): ReactElement | nul
 
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
   return (
-    <GlassPanel radius={RADIUS.xxl} style={styles.player}>
+    <GlassPanel
+      radius={height / 2}
+      style={[styles.player, { width, height, paddingHorizontal: (height - RING_SIZE) / 2 }]}
+    >
       <Touchable
         aria-label={`Now playing: ${song.title}, ${song.artist}`}
         onPress={onPress}
@@ -103,13 +112,14 @@ export function MiniPlayer({ onPress }: { onPress(): void }): ReactElement | nul
 }
 
 const styles = StyleSheet.create({
-  player: {
-    height: MINI_PLAYER_HEIGHT,
+  player: { flexDirection: 'row', alignItems: 'center' },
+  song: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACE.xs + 1,
+    gap: SPACE.ms,
+    borderRadius: RING_SIZE,
   },
-  song: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.ms },
   cover: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

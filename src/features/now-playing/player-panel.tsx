@@ -9,11 +9,13 @@ import { GlassPanel } from '@/components/ui/glass-panel';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { ALBUM_TRANSITION_MS } from '@/constants/motion';
+import { LONG_TITLE_LENGTH } from '@/constants/typography';
 import { getLinerNotesHref } from '@/features/liner-notes/liner-notes-href';
 import type { Song } from '@/features/listening/now-playing';
 import { useNowPlaying } from '@/features/listening/use-now-playing';
 import { useSetting } from '@/features/settings/use-setting';
 import { ShowOnTvAction } from '@/features/tv-display/show-on-tv-action';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { joinDetails } from '@/lib/format';
 import { useRuntime } from '@/runtime/runtime-context';
 
@@ -25,6 +27,7 @@ export function PlayerPanel({ song }: { song: Song }): ReactElement {
   const { listening } = useRuntime();
   const mode = useSetting('mode');
   const { album, side, track, progress, measuredSpeedRatio } = useNowPlaying((state) => state);
+  useAnnouncement(`${song.title}, ${song.artist}`);
   const isVinyl = mode === 'vinyl';
   const speedText =
     isVinyl && measuredSpeedRatio !== null
@@ -43,7 +46,11 @@ export function PlayerPanel({ song }: { song: Song }): ReactElement {
             {`Side ${side.label} · Track ${side.tracks.findIndex(({ position }) => position === track.position) + 1} of ${side.tracks.length}`}
           </Text>
         )}
-        <Text variant="title" role="heading" numberOfLines={3}>
+        <Text
+          variant={song.title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
+          role="heading"
+          numberOfLines={3}
+        >
           {song.title}
         </Text>
         <Text variant="row" numberOfLines={2}>

@@ -64,7 +64,9 @@ export function ProgressBar({ progress, tracks, caption }: ProgressBarProps): Re
         <Text variant="time" tone="secondaryText" isCentered style={styles.caption}>
           {caption}
         </Text>
-        <Text variant="time" tone="secondaryText">{`−${remainingText}`}</Text>
+        <Text variant="time" tone="secondaryText">
+          {progress.isDurationEstimated ? `${remainingText} left` : `−${remainingText}`}
+        </Text>
       </XStack>
     </YStack>
   );

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { IconName } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { LearningBanner } from '@/features/enrollment/learning-banner';
+import { useLearning } from '@/features/enrollment/use-learning';
 import type { SessionStatus } from '@/features/listening/now-playing';
 import { useNowPlaying } from '@/features/listening/use-now-playing';
 import { useSetting } from '@/features/settings/use-setting';
@@ -23,12 +24,14 @@ function StatusNotice(): ReactElement | null {
   const nowPlaying = useNowPlaying((state) => state);
   const mode = useSetting('mode');
   const { status, song } = nowPlaying;
-  if (song === null) return null;
+  // After a learned side, the learning banner offers the next one.
+  const isReplacedByBanner = useLearning().phase !== 'inactive' && status === 'sideEnded';
+  if (song === null || isReplacedByBanner) return null;
   const icon = NOTICE_ICONS[status];
   if (icon === undefined) return null;
   return (
     <Notice icon={icon} {...getStatusText(nowPlaying, mode)}>
-      <StatusActions status={status} />
+      <StatusActions />
     </Notice>
   );
 }

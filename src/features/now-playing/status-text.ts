@@ -62,7 +62,10 @@ export function getStatusText(nowPlaying: NowPlaying, mode: ListeningMode): Stat
           }
         : {
             title: 'Gatefold doesn’t know this one',
-            message: 'Find the album to follow along, or let Gatefold learn it for next time.',
+            message:
+              mode === 'vinyl' || mode === 'cd'
+                ? 'Choose the album and play it once, and Gatefold will know it from then on.'
+                : 'Gatefold listens again at the next song.',
           };
     case 'micOff':
       return { title: 'The mic is off', message: 'Gatefold hears nothing until you turn it on.' };

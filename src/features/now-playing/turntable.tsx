@@ -1,15 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { DISC_LABEL_RATIO, VinylDisc } from '@/components/ui/vinyl-disc';
@@ -18,37 +10,12 @@ import { ALBUM_TRANSITION_MS } from '@/constants/motion';
 import { useColors } from '@/hooks/use-colors';
 import { useRotationStyle } from '@/hooks/use-rotation-style';
 
+import { Ripples } from './ripples';
+
 const DISC_RATIO = 0.8;
 const ROTATION_PERIOD_MS = 1800;
-const RIPPLE_DURATION_MS = 2400;
-const RIPPLE_DELAYS_MS = [0, 800, 1600];
-const RIPPLE_GROWTH = 0.42;
+const RIPPLE_SCALE = 1.42;
 const TONEARM_PLAYING_ANGLE = 21;
-
-function Ripple({ size, delayMs }: { size: number; delayMs: number }): ReactElement {
-  const backgroundColor = useColors().accent;
-  const phase = useSharedValue(0);
-  useEffect(() => {
-    const expansion = withTiming(1, {
-      duration: RIPPLE_DURATION_MS,
-      easing: Easing.out(Easing.quad),
-    });
-    phase.set(withDelay(delayMs, withRepeat(expansion, -1)));
-  }, [phase, delayMs]);
-  const rippleStyle = useAnimatedStyle(() => ({
-    opacity: 0.3 * (1 - phase.get()),
-    transform: [{ scale: 1 + RIPPLE_GROWTH * phase.get() }],
-  }));
-  return (
-    <Animated.View
-      style={[
-        styles.layer,
-        { width: size, height: size, borderRadius: size, backgroundColor },
-        rippleStyle,
-      ]}
-    />
-  );
-}
 
 function Tonearm({ size, isLowered }: { size: number; isLowered: boolean }): ReactElement {
   const colors = useColors();
@@ -103,10 +70,9 @@ function Tonearm({ size, isLowered }: { size: number; isLowered: boolean }): Rea
   );
 }
 
-/** The picture of the states that have no album. While `isActive` it turns and sends out ripples. */
+/** While `isActive` it turns and sends out ripples. */
 export function Turntable({ size, isActive }: { size: number; isActive: boolean }): ReactElement {
   const rotationStyle = useRotationStyle(isActive, ROTATION_PERIOD_MS);
-  const hasRipples = !useReducedMotion() && isActive;
   const discSize = size * DISC_RATIO;
   const labelSize = discSize * DISC_LABEL_RATIO;
   const label = (
@@ -130,10 +96,7 @@ export function Turntable({ size, isActive }: { size: number; isActive: boolean 
   );
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
-      {hasRipples &&
-        RIPPLE_DELAYS_MS.map((delayMs) => (
-          <Ripple key={delayMs} size={discSize} delayMs={delayMs} />
-        ))}
+      {isActive && <Ripples size={discSize} maxScale={RIPPLE_SCALE} />}
       <View style={{ borderRadius: size, boxShadow: SHADOWS.cover }}>
         <VinylDisc size={discSize} label={label} />
       </View>

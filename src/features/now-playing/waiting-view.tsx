@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { Text } from '@/components/ui/text';
+import { useLearning } from '@/features/enrollment/use-learning';
 import { useNowPlaying } from '@/features/listening/use-now-playing';
 import { useSetting } from '@/features/settings/use-setting';
 import { ShowOnTvAction } from '@/features/tv-display/show-on-tv-action';
@@ -14,19 +15,58 @@ import { SessionNotices } from './session-notices';
 import { StatusActions } from './status-actions';
 import { getStatusText } from './status-text';
 
+const MAX_WIDTH = 400;
+const MAX_TEXT_WIDTH = 300;
+
+function WaitingActions(): ReactElement {
+  const router = useRouter();
+  const { listening } = useRuntime();
+  const { nextSide, isAwaitingFlip, notFoundReason } = useNowPlaying((state) => state);
+  return (
+    <XStack width={MAX_TEXT_WIDTH} maxWidth="100%" alignSelf="center">
+      {nextSide && !isAwaitingFlip && (
+        <ActionButton
+          icon="sync-outline"
+          label="Flipped"
+          isRound
+          onPress={() => listening.flipSide()}
+        />
+      )}
+      {notFoundReason === 'noMatch' ? (
+        <ActionButton
+          icon="refresh-outline"
+          label="Listen again"
+          isRound
+          onPress={() => listening.retryRecognition()}
+        />
+      ) : (
+        <ActionButton
+          icon="search-outline"
+          label="Find an album"
+          isRound
+          onPress={() => router.push('/album-picker')}
+        />
+      )}
+      <ShowOnTvAction isRound />
+    </XStack>
+  );
+}
+
 /** The text and controls of the states that have no song. */
 export function WaitingView(): ReactElement {
-  const router = useRouter();
   const { listening } = useRuntime();
   const nowPlaying = useNowPlaying((state) => state);
   const mode = useSetting('mode');
   const hasAccess = useStore(listening.microphoneStore, ({ access }) => access === 'granted');
   const { title, message } = getStatusText(nowPlaying, mode);
+  // The learning banner says what to do next in place of these two states.
+  const isReplacedByBanner =
+    useLearning().phase !== 'inactive' && ['idle', 'listening'].includes(nowPlaying.status);
   return (
-    <>
-      {hasAccess && (
+    <YStack width="100%" maxWidth={MAX_WIDTH} alignSelf="center" gap="$md">
+      {hasAccess && !isReplacedByBanner && (
         <>
-          <YStack gap="$sm" paddingHorizontal="$md">
+          <YStack maxWidth={MAX_TEXT_WIDTH} alignSelf="center" gap="$xs">
             <Text variant="title" role="heading" isCentered>
               {title}
             </Text>
@@ -34,23 +74,11 @@ export function WaitingView(): ReactElement {
               {message}
             </Text>
           </YStack>
-          <StatusActions status={nowPlaying.status} />
+          <StatusActions />
         </>
       )}
       <SessionNotices />
-      <XStack paddingHorizontal="$xl">
-        {nowPlaying.nextSide && !nowPlaying.isAwaitingFlip && (
-          <ActionButton icon="sync-outline" label="Flipped" onPress={() => listening.flipSide()} />
-        )}
-        {nowPlaying.status !== 'notFound' && (
-          <ActionButton
-            icon="search-outline"
-            label="Find an album"
-            onPress={() => router.push('/album-picker')}
-          />
-        )}
-        <ShowOnTvAction />
-      </XStack>
-    </>
+      <WaitingActions />
+    </YStack>
   );
 }

@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactElement {
           <SwitchRow
             icon="mic-outline"
             title="Microphone"
-            subtitle="Sends a fingerprint about once a song"
+            subtitle="One fingerprint a song"
             isOn={micOn}
             onChange={(isOn) => settings.update({ micOn: isOn })}
           />

@@ -5,7 +5,7 @@ import { useRuntime } from '@/runtime/runtime-context';
 
 import { useTvDisplay } from './use-tv-display';
 
-export function ShowOnTvAction(): ReactElement {
+export function ShowOnTvAction({ isRound }: { isRound?: boolean }): ReactElement {
   const { tvDisplay } = useRuntime();
   const isPresenting = useTvDisplay((state) => state.isPresenting);
   return (
@@ -13,6 +13,7 @@ export function ShowOnTvAction(): ReactElement {
       icon={isPresenting ? 'tv' : 'tv-outline'}
       label={isPresenting ? 'Stop TV' : 'Show on TV'}
       isActive={isPresenting}
+      isRound={isRound}
       onPress={tvDisplay.toggle}
     />
   );

@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACE } from '@/constants/layout';
+import { useEscapeKey } from '@/hooks/use-escape-key';
 import { useGoBack } from '@/hooks/use-go-back';
+import { usePageTitle } from '@/hooks/use-page-title';
 import { AppProviders } from '@/runtime/app-providers';
 import { useRuntime } from '@/runtime/runtime-context';
 
@@ -18,6 +20,8 @@ export function TvScreen(): ReactElement {
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const isPresenting = useTvDisplay((state) => state.isPresenting);
+  usePageTitle('TV display');
+  useEscapeKey(goBack);
   const closeScreen = useEffectEvent(goBack);
   useEffect(() => {
     if (isPresenting) closeScreen();

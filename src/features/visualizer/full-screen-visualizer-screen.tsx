@@ -6,6 +6,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { FIXED_COLORS } from '@/constants/colors';
+import { useEscapeKey } from '@/hooks/use-escape-key';
+import { useGoBack } from '@/hooks/use-go-back';
 
 import { Backdrop } from './backdrop';
 import { FullScreenControls } from './full-screen-controls';
@@ -14,6 +16,7 @@ const CONTROLS_TIMEOUT_MS = 4000;
 
 export function FullScreenVisualizerScreen(): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEscapeKey(useGoBack());
   const isFocused = useIsFocused();
   // Null while the controls are faded out. Every interaction changes it, which restarts the timeout.
   const [interactionCount, setInteractionCount] = useState<number | null>(0);

@@ -5,7 +5,7 @@ import { Artwork } from '@/components/ui/artwork';
 import { VinylRecord } from '@/components/vinyl-record';
 import { useNowPlaying } from '@/features/listening/use-now-playing';
 import { isProgressRunning } from '@/features/now-playing/is-progress-running';
-import { Turntable } from '@/features/now-playing/turntable';
+import { WaitingImage } from '@/features/now-playing/waiting-image';
 import { useSetting } from '@/features/settings/use-setting';
 
 import { useTvMetrics } from './tv-metrics';
@@ -23,14 +23,14 @@ export function TvCover({ maxWidth, maxHeight }: TvCoverProps): ReactElement {
   const { unit } = useTvMetrics();
   const nowPlaying = useNowPlaying((state) => state);
   const mode = useSetting('mode');
-  const { status, song, album, side } = nowPlaying;
+  const { song, album, side } = nowPlaying;
   const artUrl = album?.artUrl ?? null;
   const size = Math.min(maxWidth, maxHeight);
 
   if (song === null && album === null) {
     return (
       <View style={{ paddingHorizontal: (maxWidth - size) / 2 }}>
-        <Turntable size={size} isActive={status === 'listening' || status === 'identifying'} />
+        <WaitingImage size={size} />
       </View>
     );
   }
