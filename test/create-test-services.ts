@@ -4,6 +4,7 @@ import type { paths } from '@/lib/api/schema';
 import { systemClock } from '@/lib/clock';
 
 import { createFakeBilling } from '../dev/billing/fake-billing';
+import { createFakeNetwork } from './fake-network';
 import { createFakeServer } from './fake-server';
 import { createFakeFileSharing } from './history/fake-file-sharing';
 import { createMemoryHistoryStorage } from './history/memory-history-storage';
@@ -32,7 +33,7 @@ export function createTestServices() {
     keyValueStorage,
     loopMedia: createFakeLoopMedia(),
     microphone: createFakeMicrophone(),
-    network: { subscribe: () => () => {} },
+    network: createFakeNetwork(),
   };
 }
 

@@ -34,3 +34,7 @@ export type FakeServer = ReturnType<typeof createFakeServer>;
 export function createErrorResponse(status: number): Response {
   return Response.json({ error: { code: 'test', message: `HTTP ${status}` } }, { status });
 }
+
+export function delayResponse<Body>(body: Body, delayMs: number): Promise<Body> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs, body));
+}

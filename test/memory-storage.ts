@@ -7,6 +7,7 @@ export function createMemoryKeyValueStorage(): KeyValueStorage & { values: Map<s
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
   };
 }
 

@@ -27,7 +27,6 @@ export function BillingControls({ billing }: { billing: FakeBilling }): ReactEle
   function expireTrial(): void {
     const firstLaunchAt = new Date(services.clock.now() - (TRIAL_DAYS + 1) * DAY_MS).toISOString();
     settings.update({ firstLaunchAt });
-    quota.store.setState({ hasTrialEnded: true });
   }
 
   function exhaustQuota(): void {

@@ -5,6 +5,7 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
 }
 
 export type StorageFault = 'corruptValue' | 'writeFailed';
@@ -21,6 +22,29 @@ export interface StoredFormat<State> {
 }
 
 const WRITE_RETRY_DELAY_MS = 30_000;
+const CORRUPT_KEY_SUFFIX = '.corrupt';
+
+/** Also finds values that a damaged index no longer lists. */
+export async function removeStoredValues(
+  { keyValue }: DeviceStorage,
+  isRemoved: (key: string) => boolean,
+): Promise<void> {
+  const keys = (await keyValue.getAllKeys()).filter(isRemoved);
+  await Promise.all(keys.map((key) => keyValue.removeItem(key)));
+}
+
+export function removeCorruptValues(storage: DeviceStorage): Promise<void> {
+  return removeStoredValues(storage, (key) => key.endsWith(CORRUPT_KEY_SUFFIX));
+}
+
+async function moveCorruptValue(storage: DeviceStorage, key: string, text: string): Promise<void> {
+  try {
+    await storage.keyValue.setItem(key + CORRUPT_KEY_SUFFIX, text);
+    await storage.keyValue.removeItem(key);
+  } catch (error) {
+    storage.reportFault('writeFailed', error);
+  }
+}
 
 /** Returns null for a missing or corrupt value. A corrupt one is kept under `<key>.corrupt`. */
 export async function readStoredValue<State>(
@@ -32,9 +56,8 @@ export async function readStoredValue<State>(
   try {
     return z.object({ version: z.literal(version), state: schema }).parse(JSON.parse(text)).state;
   } catch (error) {
-    await storage.keyValue.setItem(`${key}.corrupt`, text);
-    await storage.keyValue.removeItem(key);
     storage.reportFault('corruptValue', error);
+    await moveCorruptValue(storage, key, text);
     return null;
   }
 }
@@ -55,17 +78,21 @@ export async function openPersistedStore<State>(
   const storedState = await readStoredValue(storage, format);
   const store = createStore<State>(() => storedState ?? initialState);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isFailing = false;
 
-  function saveState(onFailure?: (error: unknown) => void): void {
-    writeStoredValue(storage, format, store.getState()).catch((error: unknown) => {
-      onFailure?.(error);
+  async function saveState(): Promise<void> {
+    try {
+      await writeStoredValue(storage, format, store.getState());
+      isFailing = false;
+    } catch (error) {
+      if (!isFailing) storage.reportFault('writeFailed', error);
+      isFailing = true;
       clearTimeout(retryTimer);
-      retryTimer = setTimeout(() => saveState(), WRITE_RETRY_DELAY_MS);
-    });
+      retryTimer = setTimeout(saveState, WRITE_RETRY_DELAY_MS);
+    }
   }
 
-  const saveChange = (): void => saveState((error) => storage.reportFault('writeFailed', error));
-  if (storedState === null) saveChange();
-  store.subscribe(saveChange);
+  if (storedState === null) void saveState();
+  store.subscribe(saveState);
   return store;
 }

@@ -11,3 +11,11 @@ export function createQueryClient(): QueryClient {
     },
   });
 }
+
+/** Retries the failed queries that a screen is showing. */
+export function refetchFailedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries({
+    type: 'active',
+    predicate: ({ state }) => state.status === 'error',
+  });
+}

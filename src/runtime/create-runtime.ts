@@ -27,7 +27,7 @@ import { createModalQueue, type ModalQueue } from '@/lib/modal-queue';
 import { createToasts, type Toasts } from '@/lib/toasts';
 
 import { createDeviceStorage } from './create-device-storage';
-import { createQueryClient } from './create-query-client';
+import { createQueryClient, refetchFailedQueries } from './create-query-client';
 import type { Services } from './services';
 
 /** The running app: every feature's state and actions, shared by the device's and the TV's roots. */
@@ -58,9 +58,12 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const toasts = createToasts();
   const storage = createDeviceStorage(services.keyValueStorage, toasts);
   const queryClient = createQueryClient();
+  const unsubscribeFromNetwork = network.subscribe((isOnline) => {
+    if (isOnline) void refetchFailedQueries(queryClient);
+  });
 
   const settings = await createSettings(storage, clock);
-  const subscription = await createSubscription(services.billing, storage, appPresence);
+  const subscription = await createSubscription(services.billing, storage, appPresence, clock);
   const quota = await createQuota({
     storage,
     clock,
@@ -117,6 +120,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
       [sync, linerNotes, enrollment, listening, history, subscription].forEach((feature) =>
         feature.stop(),
       );
+      unsubscribeFromNetwork();
       queryClient.clear();
     },
   };

@@ -6,8 +6,8 @@ import { createTestServices } from '../create-test-services';
 import { buildAlbum, buildSide } from '../factories';
 import { createTestRoom } from '../listening/test-room';
 import { advanceTime, renderApp } from '../render-app';
+import { EXPIRED_TRIAL } from '../start-runtime';
 
-const EXPIRED_TRIAL = { firstLaunchAt: '2027-01-01T00:00:00.000Z' };
 const IDENTIFICATION_MS = 15_000;
 const IDLE_TIMEOUT_MS = 22_000;
 

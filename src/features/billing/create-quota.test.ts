@@ -56,6 +56,17 @@ describe('the trial', () => {
 
     expect(getStatus().kind).toBe('free');
   });
+
+  it('does not grow when the clock is set back before its end', async () => {
+    const sixthDay = new Date(FIRST_LAUNCH.getTime() + 6 * DAY_MS);
+    const { quota, setTime, getStatus } = await createTestQuota(sixthDay);
+
+    setTime(FIRST_LAUNCH);
+    quota.claimRecord('one');
+    setTime(FIRST_LAUNCH.getTime() + DAY_MS);
+
+    expect(getStatus().kind).toBe('free');
+  });
 });
 
 describe('the free limit', () => {

@@ -11,8 +11,10 @@ import {
   getCountedAlbumIds,
   getLocalMonth,
   getNextMonthStartMs,
-  getTrialEndMs,
+  getTrialRemainingMs,
   recordUseSchema,
+  TRIAL_DURATION_MS,
+  trialCheckSchema,
   upsertRecordUses,
   type QuotaStatus,
   type RecordUse,
@@ -20,8 +22,7 @@ import {
 
 const quotaStateSchema = z.object({
   recordUses: z.array(recordUseSchema),
-  /** Set once and never cleared, so that setting the clock back does not restart the trial. */
-  hasTrialEnded: z.boolean(),
+  trial: trialCheckSchema,
 });
 
 export interface Quota {
@@ -56,22 +57,27 @@ export async function createQuota({
     key: 'quota',
     version: 1,
     schema: quotaStateSchema,
-    initialState: { recordUses: [], hasTrialEnded: false },
+    initialState: {
+      recordUses: [],
+      trial: { checkedAtMs: clock.now(), remainingMs: TRIAL_DURATION_MS },
+    },
   });
   let lastCountedUse: RecordUse | null = null;
 
-  const getTrialEnd = (): number => getTrialEndMs(settings.store.getState().firstLaunchAt);
+  const getRemainingMs = (nowMs: number): number =>
+    getTrialRemainingMs(settings.store.getState().firstLaunchAt, store.getState().trial, nowMs);
 
-  function recordTrialEnd(): void {
-    if (!store.getState().hasTrialEnded && clock.now() >= getTrialEnd()) {
-      store.setState({ hasTrialEnded: true });
-    }
+  function saveTrialCheck(): void {
+    if (store.getState().trial.remainingMs === 0) return;
+    const nowMs = clock.now();
+    store.setState({ trial: { checkedAtMs: nowMs, remainingMs: getRemainingMs(nowMs) } });
   }
 
   function getStatus(nowMs: number): QuotaStatus {
-    const { recordUses, hasTrialEnded } = store.getState();
+    const { recordUses } = store.getState();
     if (isEntitlementActive(entitlementStore.getState(), nowMs)) return { kind: 'subscribed' };
-    if (!hasTrialEnded && nowMs < getTrialEnd()) return { kind: 'trial', endsAtMs: getTrialEnd() };
+    const remainingMs = getRemainingMs(nowMs);
+    if (remainingMs > 0) return { kind: 'trial', endsAtMs: nowMs + remainingMs };
     const usedCount = getCountedAlbumIds(recordUses, nowMs).length;
     return { kind: 'free', usedCount, resetsAtMs: getNextMonthStartMs(nowMs) };
   }
@@ -81,7 +87,7 @@ export async function createQuota({
   }
 
   function claimRecord(albumId: string): boolean {
-    recordTrialEnd();
+    saveTrialCheck();
     const nowMs = clock.now();
     if (lastCountedUse?.albumId !== albumId) lastCountedUse = null;
     if (getStatus(nowMs).kind !== 'free') return true;
@@ -96,7 +102,7 @@ export async function createQuota({
     return true;
   }
 
-  recordTrialEnd();
+  saveTrialCheck();
   return {
     store,
     getStatus,

@@ -1,16 +1,20 @@
 import type { StoreApi } from 'zustand';
 
 import type { AppPresence } from '@/features/listening/devices/app-presence';
+import type { Clock } from '@/lib/clock';
 import { openPersistedStore, type DeviceStorage } from '@/lib/persisted-store';
 
 import {
   entitlementSchema,
+  isEntitlementActive,
   NO_ENTITLEMENT,
   type Billing,
   type Entitlement,
   type PlanId,
   type PurchaseResult,
 } from './billing';
+
+const EXPIRY_CHECK_INTERVAL_MS = 60_000;
 
 export interface Subscription {
   /** The last entitlement that billing reported. It is stored, so it holds while offline. */
@@ -25,6 +29,7 @@ export async function createSubscription(
   billing: Billing,
   storage: DeviceStorage,
   appPresence: AppPresence,
+  clock: Clock,
 ): Promise<Subscription> {
   const store = await openPersistedStore(storage, {
     key: 'entitlement',
@@ -44,8 +49,16 @@ export async function createSubscription(
     }
   }
 
+  // A store renews without telling the app, which may stay in the foreground for weeks.
+  function refreshExpiredEntitlement(): void {
+    const entitlement = store.getState();
+    const hasExpired = entitlement.active && !isEntitlementActive(entitlement, clock.now());
+    if (hasExpired) void refreshEntitlement();
+  }
+
   void refreshEntitlement();
-  const stop = appPresence.subscribe(() => {
+  const timer = setInterval(refreshExpiredEntitlement, EXPIRY_CHECK_INTERVAL_MS);
+  const unsubscribe = appPresence.subscribe(() => {
     if (appPresence.isInForeground()) void refreshEntitlement();
   });
 
@@ -62,6 +75,9 @@ export async function createSubscription(
       store.setState(entitlement);
       return entitlement;
     },
-    stop,
+    stop() {
+      clearInterval(timer);
+      unsubscribe();
+    },
   };
 }

@@ -4,6 +4,11 @@ import { z } from 'zod';
 export const FREE_RECORDS_PER_MONTH = 3;
 export const TRIAL_DAYS = 7;
 export const DAY_MS = 24 * 60 * 60 * 1000;
+/** Elapsed time, so that travel and daylight saving do not change it. */
+export const TRIAL_DURATION_MS = TRIAL_DAYS * DAY_MS;
+
+/** What was left of the trial when it was last checked. */
+export const trialCheckSchema = z.object({ checkedAtMs: z.number(), remainingMs: z.number() });
 
 export const recordUseSchema = z.object({
   albumId: z.string(),
@@ -30,9 +35,15 @@ export function getNextMonthStartMs(timeMs: number): number {
   return startOfMonth(addMonths(timeMs, 1)).getTime();
 }
 
-/** Counted in elapsed time, so that travel and daylight saving do not change its length. */
-export function getTrialEndMs(firstLaunchAt: string): number {
-  return Date.parse(firstLaunchAt) + TRIAL_DAYS * DAY_MS;
+/** Never more than at `lastCheck`, so a clock that is set back or lost settings add no time. */
+export function getTrialRemainingMs(
+  firstLaunchAt: string,
+  lastCheck: z.infer<typeof trialCheckSchema>,
+  nowMs: number,
+): number {
+  const byFirstLaunchMs = Date.parse(firstLaunchAt) + TRIAL_DURATION_MS - nowMs;
+  const byLastCheckMs = lastCheck.remainingMs - Math.max(0, nowMs - lastCheck.checkedAtMs);
+  return Math.max(0, Math.min(byFirstLaunchMs, byLastCheckMs));
 }
 
 export function getCountedAlbumIds(recordUses: RecordUse[], nowMs: number): string[] {

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 
+import { createRetryingWriter } from '@/features/history/retrying-writer';
 import { createScheduler } from '@/features/sync/engine/scheduler';
 import type { ApiClient } from '@/lib/api/api-client';
 import type { ApiSchemas } from '@/lib/api/api-types';
@@ -11,6 +12,7 @@ import type { Network } from '@/lib/network';
 import {
   openPersistedStore,
   readStoredValue,
+  removeStoredValues,
   writeStoredValue,
   type DeviceStorage,
   type StoredFormat,
@@ -19,6 +21,7 @@ import {
 import { refreshEnrollmentQueries } from './enrollment-queries';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
+const TRACKS_KEY_PREFIX = 'enrollment-upload.';
 
 const pendingUploadSchema = z.object({
   id: z.string(),
@@ -42,6 +45,7 @@ export interface UploadQueue {
   discard(isDiscarded: (upload: PendingUpload) => boolean): void;
   /** Runs `task` once no upload is in flight, and starts none until it has ended. */
   runWhilePaused(task: () => Promise<unknown>): Promise<void>;
+  deleteLocalData(): Promise<void>;
   stop(): void;
 }
 
@@ -55,7 +59,7 @@ interface UploadQueueDependencies {
 /** Each side has a key of its own, because Android limits the size of one stored value. */
 function getTracksFormat(uploadId: string): StoredFormat<UploadTracks> {
   const schema = z.array(z.object({ position: z.int(), reference: z.string() }));
-  return { key: `enrollment-upload.${uploadId}`, version: 1, schema };
+  return { key: TRACKS_KEY_PREFIX + uploadId, version: 1, schema };
 }
 
 function getFailureStatus(error: unknown): PendingUpload['status'] {
@@ -82,7 +86,13 @@ export async function createUploadQueue(
   // Also in memory, so that a side is uploaded even when the device's storage is full.
   const tracksById = new Map<string, UploadTracks>();
   const reportFailure = (error: unknown): void => storage.reportFault('writeFailed', error);
+  const writer = createRetryingWriter(reportFailure);
   let isPaused = false;
+
+  async function saveTracks(id: string): Promise<void> {
+    const tracks = tracksById.get(id);
+    if (tracks) await writeStoredValue(storage, getTracksFormat(id), tracks);
+  }
 
   function discard(isDiscarded: (upload: PendingUpload) => boolean): void {
     const { uploads } = store.getState();
@@ -136,7 +146,7 @@ export async function createUploadQueue(
           older.trackCount <= upload.trackCount,
       );
       tracksById.set(upload.id, tracks);
-      writeStoredValue(storage, getTracksFormat(upload.id), tracks).catch(reportFailure);
+      void writer.submit(() => saveTracks(upload.id));
       store.setState({ uploads: [...store.getState().uploads, upload] });
       scheduler.requestRound(0);
     },
@@ -153,7 +163,12 @@ export async function createUploadQueue(
         isPaused = false;
       }
     },
+    deleteLocalData() {
+      discard(() => true);
+      return removeStoredValues(storage, (key) => key.startsWith(TRACKS_KEY_PREFIX));
+    },
     stop() {
+      writer.clear();
       unsubscribe();
       scheduler.stop();
     },

@@ -61,14 +61,18 @@ export function createCapture(
     update({ access: 'granted', isCapturing: true });
   }
 
+  function reportUnavailable(error: unknown): void {
+    if (store.getState().access !== 'unavailable') console.warn('Microphone unavailable', error);
+    update({ access: 'unavailable' });
+  }
+
   async function connect(): Promise<void> {
     if (isConnecting || stream !== null) return;
     isConnecting = true;
     try {
       await openStream();
     } catch (error) {
-      if (store.getState().access !== 'unavailable') console.warn('Microphone unavailable', error);
-      update({ access: 'unavailable' });
+      reportUnavailable(error);
     } finally {
       isConnecting = false;
     }
@@ -94,7 +98,11 @@ export function createCapture(
     store,
     setEnabled,
     async requestAccess() {
-      update({ access: await microphone.requestPermission() });
+      try {
+        update({ access: await microphone.requestPermission() });
+      } catch (error) {
+        return reportUnavailable(error);
+      }
       await connect();
     },
     stop() {

@@ -1,7 +1,6 @@
 import { shallow } from 'zustand/shallow';
 
 import type { PlayAlbumFields } from '@/features/history/play';
-import type { Album } from '@/lib/api/api-types';
 
 import type { ListeningDependencies } from './listening-dependencies';
 import type { SessionStore } from './session-store';
@@ -33,10 +32,6 @@ function isReadyForHistory({ isOverLimit, lookup }: CurrentRecord): boolean {
   return !isOverLimit && (lookup.phase !== 'loading' || lookup.hasFailedBefore);
 }
 
-function holdsTitle(album: Album | null, title: string): boolean {
-  return album !== null && findTrackByTitle(listTracks(album), title, null) !== null;
-}
-
 /**
  * Writes each of the session's plays once, and corrects this record's plays when its album loads
  * late or the user chooses another. Returns the unsubscriber.
@@ -47,13 +42,15 @@ export function recordPlays(
 ): () => void {
   let writtenPlays: WrittenPlay[] = [];
 
-  function correctPlays(record: CurrentRecord, albumFields: PlayAlbumFields): void {
-    writtenPlays = writtenPlays
-      .filter((play) => play === writtenPlays.at(-1) || holdsTitle(record.album, play.title))
-      .map((play) => ({ ...play, albumFields }));
-    for (const { historyId } of writtenPlays) {
-      void historyId.then((id) => history.correctPlay(id, albumFields));
-    }
+  function correctPlays({ album }: CurrentRecord, albumFields: PlayAlbumFields): void {
+    const lastPlay = writtenPlays.at(-1);
+    writtenPlays = writtenPlays.flatMap((play) => {
+      const track = album && findTrackByTitle(listTracks(album), play.title, null);
+      if (track === null && play !== lastPlay) return [];
+      const trackFields = track && { trackTitle: track.title, artist: track.artist };
+      void play.historyId.then((id) => history.correctPlay(id, { ...albumFields, ...trackFields }));
+      return [{ ...play, albumFields }];
+    });
   }
 
   function updateHistory({ record, play, mode }: Session): void {

@@ -46,8 +46,11 @@ export async function sendQuery(
   const session = sessionStore.getState();
   if (!isAwaitingResponse(session, queryId)) return;
 
-  const candidate =
-    findCurrentCandidate(session, match) ?? albums.chooseCandidate(listCandidates(match));
-  const isOverLimit = !quota.claimRecord(candidate.albumId);
+  const candidates = listCandidates(match);
+  const preferred = findCurrentCandidate(session, match) ?? albums.chooseCandidate(candidates);
+  // At the limit, another album that holds the recording may be one that is already counted.
+  const claimed = [preferred, ...candidates].find(({ albumId }) => quota.claimRecord(albumId));
+  const candidate = claimed ?? preferred;
+  const isOverLimit = claimed === undefined;
   sessionStore.dispatch({ type: 'matched', queryId, match, candidate, isOverLimit });
 }

@@ -1,3 +1,4 @@
+import { removeCorruptValues } from '@/lib/persisted-store';
 import type { Runtime } from '@/runtime/create-runtime';
 
 import { DEFAULT_PREFERENCES } from './settings-schema';
@@ -21,7 +22,9 @@ export async function deleteAllData(runtime: Runtime): Promise<void> {
   await Promise.all([
     runtime.history.deleteLocalData(),
     runtime.loops.deleteLocalData(),
-    runtime.linerNotes.cache.clear(),
+    runtime.linerNotes.deleteLocalData(),
+    runtime.enrollment.uploads.deleteLocalData(),
+    removeCorruptValues(runtime.storage),
   ]);
   void runtime.queryClient.resetQueries();
 }

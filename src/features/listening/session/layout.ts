@@ -1,6 +1,6 @@
 import type { Album, Side, Track } from '@/lib/api/api-types';
 
-import type { Playback, Session } from './session';
+import { getEffectiveMode, type Playback, type Session } from './session';
 import { findTrackByTitle } from './track-titles';
 
 const DURATION_TOLERANCE_MS = 3000;
@@ -34,7 +34,7 @@ export function findSide(album: Album | null, label: string | null): Side | null
 
 /** The side after the one that is playing, or the side on offer while nothing plays. */
 export function findNextSide(session: Session): Side | null {
-  if (session.mode !== 'vinyl') return null;
+  if (getEffectiveMode(session) !== 'vinyl') return null;
   const location = locateCurrentTrack(session);
   if (location === null) {
     const label = session.pendingSide?.label ?? session.offeredSideLabel;

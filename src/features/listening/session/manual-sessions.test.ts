@@ -28,7 +28,7 @@ describe('manual session', () => {
     expect(simulator.elapsedMs).toBe(4 * MINUTE_MS);
   });
 
-  it('waits for music before it starts a chosen side, however long that takes', () => {
+  it('waits for music before it starts a chosen side, also past the idle timeout', () => {
     const simulator = new SessionSimulator();
     simulator.dispatch({ type: 'sideChosen', sideLabel: 'B', isEnrolling: false, ...choice });
     simulator.advance(5 * MINUTE_MS);

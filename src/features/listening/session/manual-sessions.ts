@@ -11,7 +11,7 @@ import {
   type CurrentRecord,
   type Session,
 } from './session';
-import { GATE_WINDOW_MS, LATE_FLIP_MS } from './timing';
+import { GATE_WINDOW_MS, LATE_FLIP_MS, PENDING_SIDE_TIMEOUT_MS } from './timing';
 
 function createChosenRecord(
   { album, isOverLimit }: AlbumChoice,
@@ -31,7 +31,8 @@ function createChosenRecord(
 }
 
 function replaceRecord(session: Session, record: CurrentRecord | null): Session {
-  const isSameAlbum = record?.albumId === session.record?.albumId;
+  const isSamePressing =
+    record?.albumId === session.record?.albumId && record?.sourceId === session.record?.sourceId;
   return {
     ...clearWait(session),
     record,
@@ -39,7 +40,7 @@ function replaceRecord(session: Session, record: CurrentRecord | null): Session 
     pendingSide: null,
     offeredSideLabel: null,
     isAwaitingFlip: false,
-    play: isSameAlbum ? session.play : null,
+    play: isSamePressing ? session.play : null,
   };
 }
 
@@ -86,8 +87,13 @@ function startSide(session: Session, label: string, startedAtMs: number): Sessio
   return startPlay({ ...started, offeredSideLabel: null, isIdle: false }, 0);
 }
 
-function awaitSide(session: Session, label: string, earliestStartMs: number): Session {
-  const pendingSide = { label, earliestStartMs };
+function awaitSide(
+  session: Session,
+  label: string,
+  earliestStartMs: number,
+  nowMs: number,
+): Session {
+  const pendingSide = { label, earliestStartMs, expiresAtMs: nowMs + PENDING_SIDE_TIMEOUT_MS };
   return { ...clearWait(session), playback: null, pendingSide, isAwaitingFlip: true };
 }
 
@@ -103,7 +109,19 @@ export function chooseSide(
   if (!isCapturing(session) && origin === 'manual') {
     return startSide(chosen, choice.sideLabel, nowMs);
   }
-  return awaitSide(chosen, choice.sideLabel, nowMs - GATE_WINDOW_MS);
+  return awaitSide(chosen, choice.sideLabel, nowMs - GATE_WINDOW_MS, nowMs);
+}
+
+/** Music that starts long after the choice is probably another record. The side stays on offer. */
+export function expirePendingSide(session: Session, nowMs: number): Session {
+  const { pendingSide } = session;
+  if (pendingSide === null || nowMs < pendingSide.expiresAtMs) return session;
+  return {
+    ...session,
+    pendingSide: null,
+    offeredSideLabel: pendingSide.label,
+    isAwaitingFlip: false,
+  };
 }
 
 export function startPendingSide(session: Session): Session {
@@ -125,7 +143,7 @@ export function flipSide(session: Session, nowMs: number): Session {
     // The music that began the current track is not the start of the next side.
     const currentMusicEndMs = (session.playback?.startedAtMs ?? -Infinity) + GATE_WINDOW_MS;
     const earliestStartMs = Math.min(previousSideEndMs, nowMs - LATE_FLIP_MS);
-    return awaitSide(manual, nextSideLabel, Math.max(earliestStartMs, currentMusicEndMs));
+    return awaitSide(manual, nextSideLabel, Math.max(earliestStartMs, currentMusicEndMs), nowMs);
   }
   return {
     ...leaveIdle(clearWait(session), nowMs),

@@ -3,6 +3,7 @@ import type { Track } from '@/lib/api/api-types';
 import { findNextSide, listTracks, locateCurrentTrack, type TrackLocation } from './layout';
 import { startPlay } from './plays';
 import {
+  getEffectiveMode,
   isCapturing,
   isEnrolling,
   isManualRecord,
@@ -33,11 +34,12 @@ export function getTrackEndMs({ startedAtMs, durationMs, speedRatio }: Playback)
 
 /** Null when the order of tracks is unknown: in Radio and Playlist modes, or without an album. */
 function locateInSequence(session: Session): TrackLocation | null {
-  return session.mode === 'vinyl' || session.mode === 'cd' ? locateCurrentTrack(session) : null;
+  const mode = getEffectiveMode(session);
+  return mode === 'vinyl' || mode === 'cd' ? locateCurrentTrack(session) : null;
 }
 
 function findNextTrack(session: Session, { album, side, track }: TrackLocation): Track | null {
-  const tracks = session.mode === 'vinyl' ? side.tracks : listTracks(album);
+  const tracks = getEffectiveMode(session) === 'vinyl' ? side.tracks : listTracks(album);
   return tracks[tracks.indexOf(track) + 1] ?? null;
 }
 

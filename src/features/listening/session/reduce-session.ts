@@ -3,6 +3,7 @@ import {
   chooseSide,
   chooseTrack,
   endSession,
+  expirePendingSide,
   flipSide,
   startPendingSide,
   stopEnrolling,
@@ -25,6 +26,7 @@ import { updateRecord, type Session } from './session';
 
 /** The rules that the passing of time triggers, in the order in which they apply. */
 const CLOCK_RULES: ((session: Session, nowMs: number) => Session)[] = [
+  expirePendingSide,
   startPendingSide,
   advancePlayback,
   expireQuery,

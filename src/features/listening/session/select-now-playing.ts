@@ -1,7 +1,13 @@
 import type { NowPlaying, Progress, SessionStatus } from '../now-playing';
 import { findNextSide, locateCurrentTrack } from './layout';
 import { hasExhaustedAttempts } from './schedule';
-import { isManualSidePlaying, type CurrentRecord, type Playback, type Session } from './session';
+import {
+  getEffectiveMode,
+  isManualSidePlaying,
+  type CurrentRecord,
+  type Playback,
+  type Session,
+} from './session';
 
 const NOTHING_PLAYING = {
   song: null,
@@ -36,7 +42,7 @@ function selectProgress(session: Session, playback: Playback): Progress {
   const { speedRatio, sideEndedAtMs } = playback;
   const location = locateCurrentTrack(session);
   const span =
-    session.mode === 'vinyl' && location !== null
+    getEffectiveMode(session) === 'vinyl' && location !== null
       ? {
           startedAtMs: playback.startedAtMs - location.track.offsetInSideMs / speedRatio,
           durationMs: location.side.durationMs,
@@ -59,7 +65,7 @@ function selectPlayback(
   playback: Playback,
 ): Partial<NowPlaying> {
   const { albumId, sourceId, album, lookup } = record;
-  const location = session.mode === 'radio' ? null : locateCurrentTrack(session);
+  const location = getEffectiveMode(session) === 'radio' ? null : locateCurrentTrack(session);
   return {
     song: {
       title: playback.title,

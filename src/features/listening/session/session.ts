@@ -83,6 +83,7 @@ export interface PendingSide {
   label: string;
   /** Music that started before this time belongs to the previous side. */
   earliestStartMs: number;
+  expiresAtMs: number;
 }
 
 /** The latest history entry. A new `id` means a new entry. */
@@ -165,6 +166,11 @@ export function isManualSidePlaying({ record, playback }: Session): boolean {
 
 export function isEnrolling({ record, playback, pendingSide }: Session): boolean {
   return record?.origin === 'enrolling' && (playback !== null || pendingSide !== null);
+}
+
+/** An enrollment follows one side, also when a linked device changes the mode meanwhile. */
+export function getEffectiveMode(session: Session): ListeningMode {
+  return isEnrolling(session) ? 'vinyl' : session.mode;
 }
 
 export function updateRecord(session: Session, changes: Partial<CurrentRecord>): Session {

@@ -24,3 +24,5 @@ export const GAP_QUERY_INTERVAL_MS = 60_000;
 export const RUN_OUT_SILENCE_MS = 8000;
 /** The user may press "Flipped" this long after dropping the needle on the new side. */
 export const LATE_FLIP_MS = 30_000;
+/** How long a side that was chosen by hand waits for its music. */
+export const PENDING_SIDE_TIMEOUT_MS = 15 * 60_000;
