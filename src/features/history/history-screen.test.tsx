@@ -1,6 +1,7 @@
 import { createTestServices } from '@test/create-test-services';
 import { buildNewPlay, createTestHistory } from '@test/history/test-history';
-import { advanceTime, renderApp, TEST_START_TIME } from '@test/render-app';
+import { advanceTime, renderApp } from '@test/render-app';
+import { TEST_START_TIME } from '@test/start-runtime';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 

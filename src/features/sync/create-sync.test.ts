@@ -143,7 +143,7 @@ describe('settings and record uses', () => {
   );
 
   it('moves a record use on the other device too', async () => {
-    phone.quota.store.setState({ hasTrialEnded: true });
+    phone.quota.store.setState({ trial: { checkedAtMs: 0, remainingMs: 0 } });
     phone.quota.claimRecord('master-1');
     await waitForSync();
 
