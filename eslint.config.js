@@ -29,11 +29,46 @@ module.exports = defineConfig([
     files: ['index.ts', 'src/**'],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-imports': ['error', { patterns: ['**/dev/**', '@test/*'] }],
+    },
+  },
+  {
+    files: ['src/**', 'dev/**', 'packages/*/src/**'],
+    ignores: [
+      ...TEST_FILES,
+      '**/*.web.*',
+      // Imported only by .web files.
+      '**/{attach-web-canvas,load-canvaskit,webgl-graphics,indexed-db-*}.ts',
+      '**/tv-window.tsx',
+    ],
+    rules: {
       'no-restricted-globals': [
         'error',
         { name: '__DEV__', message: 'Pass stand-ins in from dev/.' },
+        ...[
+          'window',
+          'document',
+          'navigator',
+          'location',
+          'localStorage',
+          'indexedDB',
+          'crypto',
+          'Buffer',
+        ].map((name) => ({ name, message: 'Not available on phones. Use a .web file.' })),
       ],
-      'no-restricted-imports': ['error', { patterns: ['**/dev/**', '@test/*'] }],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { property: 'groupBy' },
+          { property: 'throwIfAborted' },
+          { object: 'Array', property: 'fromAsync' },
+          ...['RelativeTimeFormat', 'ListFormat', 'PluralRules', 'Segmenter'].map((property) => ({
+            object: 'Intl',
+            property,
+          })),
+        ].map((entry) => ({ ...entry, message: 'React Native does not guarantee it.' })),
+      ],
     },
   },
 ]);

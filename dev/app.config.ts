@@ -9,6 +9,8 @@ const config: ExpoConfig = {
   version: expo.version,
   scheme: expo.scheme,
   userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: expo.ios.bundleIdentifier },
+  android: { package: expo.android.package },
   web: { output: 'single' },
   experiments: { reactCompiler: expo.experiments.reactCompiler },
 };

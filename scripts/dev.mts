@@ -1,5 +1,5 @@
 // Starts the server's dev entry, then the app's. When either one ends, the other is stopped.
-import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
@@ -10,10 +10,10 @@ const SERVER_READY_LINE = /^Gatefold server ready at http:\/\/localhost:(\d+)/;
 const INSTRUCTIONS = `
 Open Gatefold
   On the desktop: press w, or open the web address shown below (usually http://localhost:8081).
-  On a phone:     install a development build once, with "npx expo run:ios --device" or
-                  "npx expo run:android --device". Then join this computer's network and scan
-                  the QR code below. Expo Go cannot run the app.
-No record at hand? The app's developer controls play a fixture album into the microphone.
+  On a phone:     install a development build once, with "npx expo run:ios --device --no-bundler"
+                  or "npx expo run:android --device --no-bundler". Then join this computer's
+                  network and scan the QR code below. Expo Go cannot run the app.
+No record at hand? Tap the flask on the app's right edge and choose a track.
 Ctrl-C stops the app and the server.
 `;
 
@@ -35,11 +35,6 @@ function superviseChild(child: ChildProcess): void {
 }
 
 function startApp(serverPort: string): void {
-  const skiaSetupPath = require.resolve('@shopify/react-native-skia/scripts/setup-canvaskit.js');
-  spawnSync(process.execPath, [skiaSetupPath, 'dev/public'], {
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-
   console.log(INSTRUCTIONS);
   const expoArguments = ['start', 'dev', '--dev-client', ...process.argv.slice(2)];
   // Expo gets the terminal, for its QR code and key commands.
