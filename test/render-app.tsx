@@ -1,4 +1,4 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -11,6 +11,12 @@ export { TEST_START_TIME } from './start-runtime';
 /** Advances the clock, running the timers and promises that fall due. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Presses the button, and lets the sheet or the request that it starts finish. */
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(500);
 }
 
 /** Renders the real routes on stand-in services, past onboarding unless `settings` says otherwise. */

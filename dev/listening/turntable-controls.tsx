@@ -76,12 +76,13 @@ export function TurntableControls({
           isError={needle === 'failed'}
         >
           <XStack>
-            <ActionButton
-              icon="arrow-up-outline"
-              label="Lift the needle"
-              isDisabled={needle !== 'down'}
-              onPress={() => void closeAfter(player.liftNeedle())}
-            />
+            {needle === 'down' && (
+              <ActionButton
+                icon="arrow-up-outline"
+                label="Lift the needle"
+                onPress={() => void closeAfter(player.liftNeedle())}
+              />
+            )}
             <ActionButton
               icon="sync-outline"
               label="Flip the record"

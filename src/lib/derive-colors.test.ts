@@ -1,15 +1,17 @@
 import { Colord } from 'colord';
 import * as fc from 'fast-check';
 
+import type { Colors } from '@/constants/colors';
+
 import { deriveColors } from './derive-colors';
 
 const hexColor = fc
   .integer({ min: 0, max: 0xffffff })
   .map((value) => `#${value.toString(16).padStart(6, '0')}`);
 const palette = fc.array(hexColor, { minLength: 5, maxLength: 5 });
-const createFlatPalette = (color) => Array(5).fill(color);
+const createFlatPalette = (color: string) => Array(5).fill(color);
 
-function getLowestTextContrast(colors) {
+function getLowestTextContrast(colors: Colors) {
   const surfaces = [colors.background, colors.backgroundTint, colors.card, colors.inset];
   const texts = [colors.text, colors.secondaryText, colors.accent, colors.danger];
   const contrasts = texts.flatMap((text) =>

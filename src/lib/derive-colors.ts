@@ -1,4 +1,4 @@
-import { Colord, extend } from 'colord';
+import { Colord, colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 
 import { BASE_COLORS, type Colors, type ColorScheme } from '@/constants/colors';
@@ -16,8 +16,8 @@ const SURFACES = {
   dark: { backgroundTint: [18, 60], background: [3, 30], card: [12, 14], inset: [18, 12] },
 } as const;
 
-function getChroma(color: Colord): number {
-  const { r, g, b } = color.toRgb();
+export function getChroma(color: Colord | string): number {
+  const { r, g, b } = colord(color).toRgb();
   return Math.max(r, g, b) - Math.min(r, g, b);
 }
 

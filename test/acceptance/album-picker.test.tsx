@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { createTestServices } from '../create-test-services';
+import type { Album } from '@/lib/api/api-types';
+
+import { createTestServices, type TestServices } from '../create-test-services';
 import { buildAlbum, buildAlbumSummary, buildSide } from '../factories';
 import { advanceTime, renderApp } from '../render-app';
 
@@ -11,7 +13,7 @@ const REISSUE = buildAlbum({
   sides: [buildSide('A', ['First Ferry']), buildSide('B', ['Low Tide', 'Lantern'], 2)],
 });
 
-const buildAlbumList = (albums) => ({
+const buildAlbumList = (albums: Album[]) => ({
   results: albums.map(buildAlbumSummary),
   nextPage: null,
   isPartial: false,
@@ -28,7 +30,7 @@ function createServices(searchResults = [ALBUM]) {
   return services;
 }
 
-async function searchAlbums(services) {
+async function searchAlbums(services: TestServices) {
   const app = await renderApp({ services });
   fireEvent.press(screen.getByText('Find an album'));
   fireEvent.changeText(await screen.findByRole('searchbox'), 'harbour');

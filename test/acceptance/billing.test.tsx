@@ -1,11 +1,13 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { unavailableBilling } from '@/features/billing/unavailable-billing';
+import type { Album } from '@/lib/api/api-types';
 
+import type { FakeBillingBehavior } from '../../dev/billing/fake-billing';
 import { createTestServices } from '../create-test-services';
 import { buildAlbum, buildSide } from '../factories';
 import { createTestRoom } from '../listening/test-room';
-import { advanceTime, renderApp } from '../render-app';
+import { pressButton, renderApp } from '../render-app';
 import { EXPIRED_TRIAL } from '../start-runtime';
 
 const IDENTIFICATION_MS = 15_000;
@@ -24,18 +26,13 @@ async function renderAtLimit(initialUrl = '/') {
     ['master-1', 'master-2', 'master-3'].forEach((albumId) => runtime.quota.claimRecord(albumId)),
   );
   const room = createTestRoom(services);
-  async function playTrack(album, title: string) {
+  async function playTrack(album: Album, title: string) {
     room.liftNeedle();
     await act(() => room.advance(IDLE_TIMEOUT_MS));
     room.dropNeedle(album, title);
     await act(() => room.advance(IDENTIFICATION_MS));
   }
   return { runtime, services, playTrack };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(100);
 }
 
 describe('at the free limit', () => {
@@ -90,7 +87,7 @@ describe('at the free limit', () => {
 });
 
 describe('the Paywall', () => {
-  async function subscribeWith(behavior) {
+  async function subscribeWith(behavior: FakeBillingBehavior) {
     const { services } = await renderAtLimit('/paywall');
     services.billing.behaviorStore.setState({ behavior });
     await pressButton('Subscribe');

@@ -6,7 +6,7 @@ import { createTestServices } from '../create-test-services';
 import { buildAlbum } from '../factories';
 import { buildEvenAlbum, SECOND_MS } from '../listening/test-albums';
 import { createTestRoom } from '../listening/test-room';
-import { createMusic, createSpeech } from '../listening/test-sounds';
+import { createMusic, createTalk } from '../listening/test-sounds';
 import { advanceTime, renderApp } from '../render-app';
 
 const album = buildAlbum();
@@ -69,7 +69,7 @@ it('acceptance check 2: shows the album with track 2 highlighted and the bar at 
 
 it('acceptance check 3: sends no query and stays in Idle during 30 s of speech', async () => {
   const { room, waitSeconds } = await renderListeningApp();
-  room.startSound(createSpeech());
+  room.startSound(createTalk());
   for (let step = 0; step < 10; step++) {
     await waitSeconds(3);
     expect(screen.getByText('Drop the needle')).toBeOnTheScreen();

@@ -97,13 +97,13 @@ export class SessionSimulator {
   advance(durationMs: number): void {
     for (const endMs = this.nowMs + durationMs; this.nowMs < endMs;) {
       this.nowMs += STEP_MS;
-      this.dispatch({ type: 'gateRead', gate: this.turnPlatter() });
+      this.dispatch({ type: 'gateRead', gate: this.advanceNeedle() });
       this.serveQuery();
       this.serveLookup();
     }
   }
 
-  private turnPlatter(): GateState {
+  private advanceNeedle(): GateState {
     const { needle } = this;
     if (needle !== null) {
       needle.offsetMs += STEP_MS * needle.speedRatio;

@@ -68,5 +68,3 @@ export function createTestRoom({ microphone, server }: TestServices) {
     countQueries: () => server.requests.filter((route) => route === 'POST /recognize').length,
   };
 }
-
-export type TestRoom = ReturnType<typeof createTestRoom>;

@@ -1,11 +1,14 @@
-// Read once, because a global is slow to look up in Jest's sandbox and these run for every sample.
-const { floor, imul, min, sin, PI } = Math;
+import { createSpeech, SOUND_SAMPLE_RATE } from '../../packages/fingerprint/test/room-sounds';
 
-export const TEST_SAMPLE_RATE = 8000;
+// Read once, because a global is slow to look up in Jest's sandbox and these run for every sample.
+const { floor, imul, min, round, sin, PI } = Math;
+
+export const TEST_SAMPLE_RATE = SOUND_SAMPLE_RATE;
 
 /** Returns the sample at `seconds` from the start of the sound. */
 export type Sound = (seconds: number) => number;
 
+const TALK_LOOP_SECONDS = 30;
 const NOTE_SECONDS = 0.4;
 const SCALE_SEMITONES = [0, 2, 3, 5, 7, 8, 10];
 /** The RMS level of `createMusic` at a gain of 1. */
@@ -45,21 +48,13 @@ export function createMusic(name: string, levelDb = -20): Sound {
   };
 }
 
-/** Voiced syllables with a gliding pitch, and pauses between words. */
-export function createSpeech(): Sound {
-  const syllableSeconds = 0.21;
-  return (seconds) => {
-    const index = floor(seconds / syllableSeconds);
-    const time = seconds - index * syllableSeconds;
-    const duration = syllableSeconds * (0.5 + 0.5 * hashToUnit(1, index));
-    if (hashToUnit(2, index) < 0.25 || time > duration) return 0;
-    const pitchHz = 100 + 70 * hashToUnit(3, index);
-    const glideHzPerSecond = 400 * (hashToUnit(4, index) - 0.5);
-    const phase = 2 * PI * (pitchHz + (glideHzPerSecond * time) / 2) * time;
-    let sample = 0;
-    for (let harmonic = 1; harmonic <= 12; harmonic++) sample += sin(harmonic * phase) / harmonic;
-    return 0.15 * sin((PI * time) / duration) * sample;
-  };
+/** Repeats `samples`, which are at `TEST_SAMPLE_RATE`. */
+function loopSamples(samples: Float32Array): Sound {
+  return (seconds) => samples[round(seconds * TEST_SAMPLE_RATE) % samples.length];
+}
+
+export function createTalk(): Sound {
+  return loopSamples(createSpeech(TALK_LOOP_SECONDS, -26));
 }
 
 export function renderSound(sound: Sound, startMs: number, durationMs: number): Float32Array {

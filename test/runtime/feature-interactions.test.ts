@@ -3,7 +3,7 @@ import { deleteAllData } from '@/features/settings/delete-all-data';
 import { createLearningRoom, TRACK_SECONDS, UNKNOWN_ALBUM } from '../enrollment/learning-room';
 import { buildAlbum, buildLinerNotes, buildMatch, buildSide } from '../factories';
 import { createErrorResponse, delayResponse } from '../fake-server';
-import { MINUTE_MS, SECOND_MS } from '../listening/test-albums';
+import { buildEvenAlbum, MINUTE_MS, SECOND_MS } from '../listening/test-albums';
 import { startTestApp } from '../listening/test-app';
 import { createMusic } from '../listening/test-sounds';
 import { EXPIRED_TRIAL } from '../start-runtime';
@@ -116,6 +116,25 @@ describe('a side that is being learned', () => {
     await room.playSilence(10);
 
     expect(room.uploads).toMatchObject([{ tracks: [{ position: 1 }, { position: 2 }] }]);
+  });
+});
+
+it('replaces estimated durations when a record is replayed right after it was learned', async () => {
+  const estimatedAlbum = buildEvenAlbum({ trackDurationMs: MINUTE_MS, isDurationEstimated: true });
+  const measuredAlbum = buildEvenAlbum();
+  const { runtime, services, room, getNowPlaying } = await startTestApp();
+  runtime.listening.startTrack(estimatedAlbum, 1);
+  await room.advance(25 * SECOND_MS);
+  services.server.setRoute('POST /recognize', () =>
+    buildMatch(measuredAlbum, 2, { isEnrolled: true }),
+  );
+
+  room.dropNeedle(measuredAlbum, 'A2');
+  await room.advance(11 * SECOND_MS);
+
+  expect(getNowPlaying().progress).toMatchObject({
+    durationMs: measuredAlbum.sides[0].durationMs,
+    isDurationEstimated: false,
   });
 });
 

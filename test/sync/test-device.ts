@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand';
 
-import type { Entitlement } from '@/features/billing/billing';
+import { NO_ENTITLEMENT } from '@/features/billing/billing';
 import { createQuota } from '@/features/billing/create-quota';
 import { createHistory } from '@/features/history/create-history';
 import type { HistoryStorage } from '@/features/history/storage/history-storage';
@@ -9,12 +9,11 @@ import { createSettings } from '@/features/settings/create-settings';
 import { createSync } from '@/features/sync/create-sync';
 import { createToasts } from '@/lib/toasts';
 
+import { createFakeNetwork } from '../fake-network';
 import { createMemoryHistoryStorage } from '../history/memory-history-storage';
 import { createFakeAppPresence } from '../listening/fake-app-presence';
 import { createMemoryDeviceStorage } from '../memory-storage';
 import type { FakeSyncServer } from './fake-sync-server';
-
-const NO_ENTITLEMENT: Entitlement = { active: false, plan: null, expiresAt: null };
 
 /** Settings, quota, history and sync on in-memory storage. Needs Jest's fake timers. */
 export async function createTestDevice(
@@ -25,7 +24,7 @@ export async function createTestDevice(
   const storage = createMemoryDeviceStorage();
   const disk = createMemoryHistoryStorage();
   const clock = { errorMs: clockErrorMs, now: () => Date.now() + clock.errorMs };
-  const networkListeners = new Set<(isOnline: boolean) => void>();
+  const network = createFakeNetwork();
   let remainingWriteCount = Infinity;
 
   // Like a killed process, a refused write never returns.
@@ -50,12 +49,7 @@ export async function createTestDevice(
       ...{ syncApi, history, settings, quota, storage, clock, toasts },
       device: { name: 'Test phone', platform: 'ios' },
       appPresence: createFakeAppPresence(),
-      network: {
-        subscribe(listener) {
-          networkListeners.add(listener);
-          return () => networkListeners.delete(listener);
-        },
-      },
+      network,
     });
     return { settings, quota, history, sync, toasts };
   }
@@ -65,7 +59,7 @@ export async function createTestDevice(
     ...{ link, clock, storage, disk },
     reconnect() {
       link.state = 'online';
-      networkListeners.forEach((listener) => listener(true));
+      network.emitChange(true);
     },
     async restart() {
       device.sync.stop();

@@ -2,6 +2,7 @@ import { createTestServices } from '@test/create-test-services';
 import { buildAlbum } from '@test/factories';
 import { createMemoryDeviceStorage } from '@test/memory-storage';
 
+import type { Album } from '@/lib/api/api-types';
 import { createQueryClient } from '@/runtime/create-query-client';
 
 import { createAlbumLibrary } from './create-album-library';
@@ -10,7 +11,7 @@ const ORIGINAL = buildAlbum({ sourceId: 11 });
 const REISSUE = buildAlbum({ sourceId: 12 });
 const MATCHED_PRESSING = { albumId: ORIGINAL.id, sourceId: 11 };
 
-async function createTestLibrary(servedAlbums) {
+async function createTestLibrary(servedAlbums: Album[]) {
   const { api, server } = createTestServices();
   servedAlbums.forEach((album) => server.addAlbum(album));
   return createAlbumLibrary(api, createQueryClient(), createMemoryDeviceStorage());

@@ -8,7 +8,7 @@ export const PLAN_TEXTS: Record<PlanId, { name: string; period: string }> = {
   yearly: { name: 'Yearly', period: 'year' },
 };
 
-export function formatDayAndMonth(timeMs: number): string {
+function formatDayAndMonth(timeMs: number): string {
   return format(timeMs, 'd MMMM');
 }
 

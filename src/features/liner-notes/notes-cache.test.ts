@@ -1,14 +1,14 @@
 import { buildAlbum, buildLinerNotes } from '@test/factories';
 import { createMemoryDeviceStorage } from '@test/memory-storage';
 
-import { MAX_CACHED_CHARACTER_COUNT, openNotesCache } from './notes-cache';
+import { MAX_CACHED_CHARACTER_COUNT, openNotesCache, type NotesCache } from './notes-cache';
 
 function buildSavedNotes(cacheFraction: number) {
   const albumStory = 'x'.repeat(MAX_CACHED_CHARACTER_COUNT * cacheFraction);
   return { notes: buildLinerNotes(buildAlbum(), { albumStory }), savedAtMs: 0 };
 }
 
-async function listCachedIds(cache, ids: string[]) {
+async function listCachedIds(cache: NotesCache, ids: string[]) {
   const entries = await Promise.all(ids.map((id) => cache.read(id)));
   return ids.filter((_id, index) => entries[index] !== null);
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { createAudioAnalyzer } from './audio-analyzer';
 import type { PcmBuffer } from './devices/microphone';
-import { createLevelMeter, NO_INPUT_LEVEL } from './input-level';
+import { createInputLevelReader, NO_INPUT_LEVEL } from './input-level';
 import type { AnalyzedAudio, InputLevel } from './listening';
 import type { ListeningDependencies } from './listening-dependencies';
 import { createSampler } from './sampler';
@@ -26,7 +26,7 @@ export function createAudioPipeline(
   const listeners = new Set<(audio: AnalyzedAudio) => void>();
   let analyzer = createAudioAnalyzer(dependencies.services.clock);
   let sampler = createSampler();
-  let measureLevel = createLevelMeter();
+  let readInputLevel = createInputLevelReader();
 
   function sampleAudio({ frames, endedAtMs }: AnalyzedAudio): void {
     const { query } = sessionStore.getState().schedule;
@@ -43,13 +43,13 @@ export function createAudioPipeline(
       if (audio === null) return;
       sessionStore.dispatch({ type: 'gateRead', gate: audio.gateReading });
       sampleAudio(audio);
-      levelStore.setState(measureLevel(audio));
+      levelStore.setState(readInputLevel(audio));
       listeners.forEach((listener) => listener(audio));
     },
     reset() {
       analyzer = createAudioAnalyzer(dependencies.services.clock);
       sampler = createSampler();
-      measureLevel = createLevelMeter();
+      readInputLevel = createInputLevelReader();
       levelStore.setState(NO_INPUT_LEVEL);
     },
     subscribe(listener) {

@@ -8,7 +8,7 @@ const TOO_QUIET_DELAY_MS = 5000;
 export const NO_INPUT_LEVEL: InputLevel = { levelDb: MIN_LEVEL_DB, isTooQuiet: false };
 
 /** Returns a function that reports music which stays below the gate level as too quiet. */
-export function createLevelMeter(): (audio: AnalyzedAudio) => InputLevel {
+export function createInputLevelReader(): (audio: AnalyzedAudio) => InputLevel {
   let faintSinceMs: number | null = null;
   return ({ gateReading: { levelDb, isAudible, isMusicSustained }, endedAtMs }) => {
     faintSinceMs = isMusicSustained && !isAudible ? (faintSinceMs ?? endedAtMs) : null;

@@ -9,7 +9,7 @@ import type { Clock } from '@/lib/clock';
 const CLIP_BEAT_COUNTS = [8, 4, 4, 8, 4, 2, 2];
 const REDUCED_MOTION_BEAT_COUNTS = [12];
 /** The flash limit: at most three cuts a second. */
-export const MIN_CUT_INTERVAL_MS = 340;
+const MIN_CUT_INTERVAL_MS = 340;
 /** Without a beat grid, a clip ends at the first onset after this duration. */
 const MIN_FREE_CLIP_MS = 6000;
 /** The length of a clip without a beat grid or an onset: 8 bars at 192 BPM. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_LOOP_NAME_LENGTH = 60;
+const MAX_LOOP_NAME_LENGTH = 60;
 
 export const loopNameSchema = z
   .string()

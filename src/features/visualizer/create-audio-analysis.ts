@@ -2,7 +2,7 @@ import type { AnalyzedAudio, Listening } from '@/features/listening/listening';
 import type { Settings } from '@/features/settings/create-settings';
 import type { Clock } from '@/lib/clock';
 
-import { createAudioAnalyzer } from './analysis/audio-analyzer';
+import { createSnapshotAnalyzer } from './analysis/snapshot-analyzer';
 import { SILENT_SNAPSHOT, type AudioSnapshot } from './analysis/audio-snapshot';
 
 interface AudioAnalysisDependencies {
@@ -33,13 +33,13 @@ export function createAudioAnalysis({
   }
 
   function startAnalysis(): () => void {
-    let analyzer = createAudioAnalyzer();
+    let analyzer = createSnapshotAnalyzer();
     let expectedFrameIndex = 0;
 
     function handleAudio(audio: AnalyzedAudio): void {
       if (audio.frames.length === 0) return;
       const hasStreamRestarted = audio.frames[0].index !== expectedFrameIndex;
-      if (hasStreamRestarted) analyzer = createAudioAnalyzer();
+      if (hasStreamRestarted) analyzer = createSnapshotAnalyzer();
       expectedFrameIndex = audio.frames[0].index + audio.frames.length;
       publishSnapshot(analyzer.analyzeBuffer(audio, settings.store.getState().sens));
     }
@@ -47,7 +47,7 @@ export function createAudioAnalysis({
     const unsubscribeFromAudio = listening.subscribeToAudio(handleAudio);
     const unsubscribeFromMicrophone = listening.microphoneStore.subscribe(({ isCapturing }) => {
       if (isCapturing) return;
-      analyzer = createAudioAnalyzer();
+      analyzer = createSnapshotAnalyzer();
       publishSnapshot(SILENT_SNAPSHOT);
     });
     return () => {

@@ -4,7 +4,13 @@ import { listTracks, mapPlaybackToAlbum } from './layout';
 import { countPlay } from './plays';
 import { waitOutTrack } from './schedule';
 import type { MatchedEvent } from './session-event';
-import { updateRecord, type AlbumCandidate, type CurrentRecord, type Session } from './session';
+import {
+  updateRecord,
+  type AlbumCandidate,
+  type AlbumLookup,
+  type CurrentRecord,
+  type Session,
+} from './session';
 import { ALBUM_RETRY_MS } from './timing';
 import { findTrackByTitle, normalizeName } from './track-titles';
 
@@ -37,18 +43,31 @@ export function findCurrentCandidate(
   return { albumId, sourceId, title, artist: match.artist, year: null };
 }
 
+function createLookup(): AlbumLookup {
+  return { phase: 'loading', hasFailedBefore: false };
+}
+
 function createMatchedRecord({ albumId, sourceId, title }: AlbumCandidate): CurrentRecord {
   return {
     albumId,
     sourceId,
     title,
     album: null,
-    lookup: { phase: 'loading', hasFailedBefore: false },
+    lookup: createLookup(),
     origin: 'matched',
     isOverLimit: false,
     candidates: [],
     measuredSpeedRatio: null,
   };
+}
+
+/** True when the server has measured a track since the album was loaded, as learning a side does. */
+function hasStaleDurations({ album }: CurrentRecord, match: RecognitionMatch): boolean {
+  if (album === null || !match.isEnrolled) return false;
+  const track = findTrackByTitle(listTracks(album), match.trackTitle, match.trackPosition);
+  return (
+    track !== null && (track.isDurationEstimated || track.durationMs !== match.trackDurationMs)
+  );
 }
 
 export function applyMatch(session: Session, event: MatchedEvent, nowMs: number): Session {
@@ -61,6 +80,7 @@ export function applyMatch(session: Session, event: MatchedEvent, nowMs: number)
     ...(keptRecord ?? createMatchedRecord(candidate)),
     // An enrollment has ended by the time of a query, and must not suppress the next one.
     ...(keptRecord?.origin === 'enrolling' && { origin: 'manual' }),
+    ...(keptRecord && hasStaleDurations(keptRecord, match) && { lookup: createLookup() }),
     isOverLimit,
     candidates: listCandidates(match),
     measuredSpeedRatio: match.isEnrolled ? null : match.speedRatio,

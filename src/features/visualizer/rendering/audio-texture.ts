@@ -7,7 +7,7 @@ import { PHASE_PERIOD, type Motion } from './motion';
  */
 export const AUDIO_TEXTURE_SIZE = { width: WAVEFORM_LENGTH, height: 32 };
 /** A whole number of laps fits in `PHASE_PERIOD`, so the rows stay aligned when `travel` wraps. */
-export const ROWS_PER_TRAVEL = (90 * AUDIO_TEXTURE_SIZE.height) / PHASE_PERIOD;
+const ROWS_PER_TRAVEL = (90 * AUDIO_TEXTURE_SIZE.height) / PHASE_PERIOD;
 export const MAX_TEXTURE_LEVEL = 2;
 
 const BYTES_PER_PIXEL = 4;

@@ -10,7 +10,7 @@ import {
 /** Phases wrap here to keep 32-bit floats precise. Shaders multiply them only by multiples of 0.01. */
 export const PHASE_PERIOD = 200 * Math.PI;
 /** At most three flashes a second (WCAG 2.3.1). */
-export const MIN_PULSE_INTERVAL_MS = 340;
+const MIN_PULSE_INTERVAL_MS = 340;
 
 /** The microphone has stalled when a snapshot is older than this. */
 const SNAPSHOT_TIMEOUT_MS = 600;

@@ -1,5 +1,7 @@
 import { colord, type HsvColor } from 'colord';
 
+import { getChroma } from '@/lib/derive-colors';
+
 /** Used while no album is known. */
 const DEFAULT_PALETTE = ['#FF6A2B', '#D92B6B', '#FFC163', '#3A1F7A', '#FFF1DF'];
 
@@ -12,11 +14,6 @@ const GREY_VALUES = [58, 80, 96];
 const COLOR_VALUES = [88, 94, 100];
 const GAMMA = 2.2;
 const FALLBACK_TOP_GAIN = 12;
-
-function getChroma(hex: string): number {
-  const { r, g, b } = colord(hex).toRgb();
-  return Math.max(r, g, b) - Math.min(r, g, b);
-}
 
 /** Brings out the hue of a dark or muted colour, and leaves a near-grey grey. */
 function getVividColor(hex: string): HsvColor {

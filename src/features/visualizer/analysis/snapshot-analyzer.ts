@@ -9,7 +9,7 @@ import {
   type BeatGrid,
 } from './audio-snapshot';
 import { estimateBeat, MIN_FLUX_COUNT } from './beat-estimation';
-import { createLevelMeter } from './level-meter';
+import { createBandLevelMeter } from './band-levels';
 import { createOnsetDetector, FLUX_DELAY_FRAMES } from './onset-detector';
 import { computeSpectrum } from './spectrum';
 import { extractWaveform } from './waveform';
@@ -18,13 +18,13 @@ const FLUX_HISTORY_FRAMES = 256;
 const ESTIMATION_INTERVAL_FRAMES = 16;
 const TIMING_HISTORY_BUFFERS = 20;
 
-export interface AudioAnalyzer {
+export interface SnapshotAnalyzer {
   /** Takes the next buffer of one continuous stream. `audio.frames` must not be empty. */
   analyzeBuffer(audio: AnalyzedAudio, sensitivity: BandLevels): Omit<AudioSnapshot, 'createdAtMs'>;
 }
 
-export function createAudioAnalyzer(): AudioAnalyzer {
-  const levelMeter = createLevelMeter();
+export function createSnapshotAnalyzer(): SnapshotAnalyzer {
+  const levelMeter = createBandLevelMeter();
   const onsetDetector = createOnsetDetector();
   let fluxHistory: number[] = [];
   let streamStartsMs: number[] = [];

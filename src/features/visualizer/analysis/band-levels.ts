@@ -16,7 +16,7 @@ interface LevelReading {
   spectrum: number[];
 }
 
-export interface LevelMeter {
+export interface BandLevelMeter {
   /** Returns the highest levels in one buffer's `spectra`, relative to recent peaks. */
   measureLevels(spectra: Float32Array[], sensitivity: BandLevels): LevelReading;
 }
@@ -45,7 +45,7 @@ function computeBandAmplitudes(spectrum: Float32Array): number[] {
   );
 }
 
-export function createLevelMeter(): LevelMeter {
+export function createBandLevelMeter(): BandLevelMeter {
   const normalizeBands = createAutomaticGain(BANDS.length);
   const normalizeSpectrum = createAutomaticGain(SPECTRUM_LENGTH);
 
