@@ -12,6 +12,7 @@ import { decodeQuery } from './query.ts';
 import {
   createReferenceBuilder,
   decodeReference,
+  encodeReference,
   getReferenceDurationMs,
   sliceReference,
 } from './reference.ts';
@@ -52,6 +53,15 @@ describe('createReferenceBuilder', () => {
 
   it('is not accepted as a query', () => {
     expect(() => decodeQuery(encodeBase64(buildReference(FRAMES)))).toThrow('query has kind 2');
+  });
+});
+
+describe('decodeReference', () => {
+  it('rejects a burst of peaks in an otherwise empty reference', () => {
+    const peaks = Array(121).fill({ time: 50, pitch: 1200, strength: 100 });
+    expect(() => decodeReference(encodeReference({ frameCount: 1000, peaks }))).toThrow(
+      'more than 120 peaks',
+    );
   });
 });
 

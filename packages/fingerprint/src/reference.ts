@@ -8,6 +8,7 @@ import {
   readFrameCount,
   sliceFrames,
 } from './format/fingerprint-codec.ts';
+import { FingerprintFormatError } from './format/format-error.ts';
 import { createPeakDetector } from './peaks/peak-detector.ts';
 import { type Fingerprint, type Peak, selectStrongestPeaks } from './peaks/peak.ts';
 import { REFERENCE_MODEL } from './peaks/trained-models.ts';
@@ -17,14 +18,14 @@ export const MAX_REFERENCE_FRAME_COUNT = 675_000;
 /** Peaks compete within blocks of about 1 s, so that quiet passages keep as many as loud ones. */
 const BLOCK_FRAME_COUNT = 32;
 const PEAKS_PER_BLOCK = 40;
+/** The limit for any `BLOCK_FRAME_COUNT` consecutive frames, so that each slice of a valid reference is valid. */
+const MAX_PEAKS_PER_WINDOW = 120;
 
 const REFERENCE_KIND: FingerprintKind = {
   name: 'reference',
   code: 2,
   maxFrameCount: MAX_REFERENCE_FRAME_COUNT,
-  // A slice can start and end inside a block.
-  getMaxPeakCount: (frameCount) =>
-    PEAKS_PER_BLOCK * (Math.ceil(frameCount / BLOCK_FRAME_COUNT) + 1),
+  getMaxPeakCount: (frameCount) => MAX_PEAKS_PER_WINDOW * Math.ceil(frameCount / BLOCK_FRAME_COUNT),
 };
 
 export interface ReferenceBuilder {
@@ -39,7 +40,17 @@ export function encodeReference(reference: Fingerprint): Uint8Array {
 
 /** @throws FingerprintFormatError */
 export function decodeReference(reference: Uint8Array): Fingerprint {
-  return decodeFingerprint(REFERENCE_KIND, reference);
+  const fingerprint = decodeFingerprint(REFERENCE_KIND, reference);
+  const { peaks } = fingerprint;
+  for (let index = MAX_PEAKS_PER_WINDOW; index < peaks.length; index++) {
+    const startFrame = Math.floor(peaks[index - MAX_PEAKS_PER_WINDOW].time);
+    if (peaks[index].time < startFrame + BLOCK_FRAME_COUNT) {
+      throw new FingerprintFormatError(
+        `reference has more than ${MAX_PEAKS_PER_WINDOW} peaks in ${BLOCK_FRAME_COUNT} frames from frame ${startFrame}`,
+      );
+    }
+  }
+  return fingerprint;
 }
 
 /** @throws FingerprintFormatError */

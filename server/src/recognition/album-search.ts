@@ -1,19 +1,24 @@
 import type { Database } from '../db/database.ts';
-import { MAX_QUERY_FRAME_COUNT } from '../fingerprint.ts';
 import {
-  createPairCollector,
+  collectPairHits,
+  createPairTable,
+  type PairTable,
   FULL_PITCH_SHIFT_RANGE,
   type PitchShiftRange,
 } from './matching/pair-hits.ts';
 import type { PreparedQuery } from './matching/prepared-query.ts';
 import { convertSpeedRatioToPitchShift } from './matching/speed.ts';
 import { selectBestMatches, verifyPlacement, type VerifiedMatch } from './matching/verification.ts';
-import { findCandidates } from './matching/voting.ts';
-import { CHUNK_FRAME_COUNT, decodeChunks, readChunks } from './storage/chunks.ts';
+import { findCandidates, selectBestCandidates } from './matching/voting.ts';
+import { decodeChunks, readChunks } from './storage/chunks.ts';
 
-/** About 100 minutes. The rest of a box set is left to the index. */
-const MAX_CHUNK_COUNT = 750;
-const CANDIDATE_COUNT = 10;
+/** About 25 s. The app samples a follow-up track right after it starts. */
+const OPENING_FRAME_COUNT = 768;
+/** About 15 minutes. */
+const MAX_TRACK_FRAME_COUNT = 28_000;
+/** The rest of a box set is left to the index. */
+const MAX_RECORDING_COUNT = 60;
+const CANDIDATE_COUNT = 5;
 /** How far a turntable's speed may drift between two tracks: about 0.9%. */
 const SPEED_DRIFT_CENTS = 15;
 
@@ -23,41 +28,54 @@ function getPitchShiftRange(speedRatio: number | undefined): PitchShiftRange {
   return { minimum: pitchShift - SPEED_DRIFT_CENTS, maximum: pitchShift + SPEED_DRIFT_CENTS };
 }
 
-/** Compares `query` with the stored peaks of a few recordings. The cost does not depend on the size of the index. */
-export async function searchRecordings(
+/** Compares the query with the first `endFrame` frames of each recording. */
+async function searchRecordings(
+  db: Database,
+  query: PreparedQuery,
+  pairTable: PairTable,
+  recordingIds: number[],
+  endFrame: number,
+): Promise<VerifiedMatch[]> {
+  const chunksByRecording = await readChunks(db, recordingIds, endFrame);
+  const candidates = [...chunksByRecording].flatMap(([recordingId, chunks]) => {
+    const peaks = decodeChunks(chunks);
+    return findCandidates(query, collectPairHits(pairTable, peaks), CANDIDATE_COUNT).map(
+      (candidate) => ({ ...candidate, recordingId, peaks }),
+    );
+  });
+  return selectBestMatches(
+    selectBestCandidates(candidates, CANDIDATE_COUNT).flatMap(
+      ({ recordingId, peaks, ...placement }) =>
+        verifyPlacement(query, recordingId, peaks, placement) ?? [],
+    ),
+  );
+}
+
+/** Looks for `query` at the start of an album's tracks. It reads no postings, so the size of the index does not matter. */
+export async function searchAlbumOpenings(
   db: Database,
   query: PreparedQuery,
   recordingIds: number[],
   speedRatio?: number,
 ): Promise<VerifiedMatch[]> {
   if (recordingIds.length === 0) return [];
-  const chunksByRecording = await readChunks(db, recordingIds, MAX_CHUNK_COUNT);
-  const collector = createPairCollector(query, getPitchShiftRange(speedRatio));
-  let timelineLength = 0;
-  const recordings = [...chunksByRecording].map(([recordingId, chunks]) => {
-    const startPosition = timelineLength;
-    timelineLength += chunks.length * CHUNK_FRAME_COUNT + MAX_QUERY_FRAME_COUNT;
-    collector.addReference(decodeChunks(chunks), startPosition);
-    return { recordingId, chunks, startPosition };
-  });
+  const pairTable = createPairTable(query, getPitchShiftRange(speedRatio));
+  const openingMatches = await searchRecordings(
+    db,
+    query,
+    pairTable,
+    recordingIds.slice(0, MAX_RECORDING_COUNT),
+    OPENING_FRAME_COUNT,
+  );
+  if (openingMatches.length === 0) return [];
 
-  const matches = findCandidates(query, collector.hits, CANDIDATE_COUNT).flatMap((candidate) => {
-    const recording = recordings.findLast(
-      ({ startPosition }) => startPosition <= candidate.hitPosition,
-    );
-    if (!recording) return [];
-    const centerPosition = candidate.centerPosition - recording.startPosition;
-    const nearbyChunks = recording.chunks.filter(
-      (chunk) =>
-        Math.abs(chunk.start_frame + CHUNK_FRAME_COUNT / 2 - centerPosition) <
-        query.frameCount + CHUNK_FRAME_COUNT / 2,
-    );
-    return (
-      verifyPlacement(query, recording.recordingId, decodeChunks(nearbyChunks), {
-        centerPosition,
-        pitchShift: candidate.pitchShift,
-      }) ?? []
-    );
-  });
-  return selectBestMatches(matches);
+  // The sample may come from a later passage that repeats the opening.
+  const trackMatches = await searchRecordings(
+    db,
+    query,
+    pairTable,
+    [openingMatches[0].recordingId],
+    MAX_TRACK_FRAME_COUNT,
+  );
+  return selectBestMatches([...openingMatches, ...trackMatches]);
 }

@@ -118,6 +118,13 @@ describe('POST /recognize with hints', () => {
     expect(body).toMatchObject({ albumId: compilationId, trackPosition: 2 });
   });
 
+  it('gives the position of a sample from beyond the opening of a track', async () => {
+    const { body } = await recognize(createSampleFingerprint(2, { startSeconds: 19 }), {
+      currentAlbumId: studioAlbumId,
+    });
+    expect(Math.abs(body.matchOffsetMs - 29_000)).toBeLessThan(100);
+  });
+
   it('finds a track of another album', async () => {
     const { body } = await recognize(createSampleFingerprint(4), { currentAlbumId: studioAlbumId });
     expect(body.albumId).toBe(compilationId);

@@ -2,10 +2,10 @@ import { findCatalogAlbums, findRecordingMatch } from '../catalog/index.ts';
 import type { Database } from '../db/database.ts';
 import { FRAME_DURATION_MS, type Fingerprint } from '../fingerprint.ts';
 import { findOwnerId } from '../sync/owners.ts';
-import { searchRecordings } from './album-search.ts';
+import { searchAlbumOpenings } from './album-search.ts';
 import { searchIndex } from './index-search.ts';
 import { prepareQuery } from './matching/prepared-query.ts';
-import { isCertain, selectBestMatches, type VerifiedMatch } from './matching/verification.ts';
+import type { VerifiedMatch } from './matching/verification.ts';
 import type { RecognitionMatch } from './schemas.ts';
 
 export interface RecognitionInput {
@@ -27,9 +27,8 @@ async function findMatches(
   const recordingIds = albums.flatMap((album) =>
     album.tracks.flatMap((track) => track.recordingId ?? []),
   );
-  const albumMatches = await searchRecordings(db, query, recordingIds, input.speedRatio);
-  if (albumMatches.some(isCertain)) return albumMatches;
-  return selectBestMatches([...albumMatches, ...(await searchIndex(db, query, ownerId))]);
+  const albumMatches = await searchAlbumOpenings(db, query, recordingIds, input.speedRatio);
+  return albumMatches.length > 0 ? albumMatches : searchIndex(db, query, ownerId);
 }
 
 /** Returns the track, among the public ones and the install's own, that the query was taken from. */

@@ -11,7 +11,12 @@ const CHUNK_SIZE = 4096;
 export function encodeBase64(bytes: Uint8Array): string {
   let binaryString = '';
   for (let start = 0; start < bytes.length; start += CHUNK_SIZE) {
-    binaryString += String.fromCharCode(...bytes.subarray(start, start + CHUNK_SIZE));
+    // On Hermes a spread of the chunk is 20 times slower.
+    binaryString += Reflect.apply(
+      String.fromCharCode,
+      null,
+      bytes.subarray(start, start + CHUNK_SIZE),
+    );
   }
   return btoa(binaryString);
 }

@@ -27,6 +27,8 @@ export interface Evidence {
   strongestShare: number;
   /** The weight of the paired reference peaks. */
   referenceWeight: number;
+  /** About the number of pitches that occur once in the covered reference. More of them must then be paired. */
+  pitchVariety: number;
   /** The weight of the pairs, from both of their peaks. */
   pairWeight: number;
   /** `pairWeight` with each pair scaled by how exactly it agrees. Another performance agrees only roughly. */
@@ -110,6 +112,10 @@ export function measureEvidence(query: PreparedQuery, alignment: Alignment): Evi
     chanceWeight: measureChanceWeight(query, alignment, countRepeats),
     strongestShare: measureStrongestShare(query, alignment),
     referenceWeight,
+    pitchVariety: alignment.coveredPeaks.reduce(
+      (sum, peak) => sum + 1 / countRepeats(peak) ** 2,
+      0,
+    ),
     pairWeight,
     exactPairWeight,
   };

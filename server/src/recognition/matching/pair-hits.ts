@@ -12,13 +12,12 @@ import { addHit, createHits, type Hits, type Vote } from './voting.ts';
 
 /*
  * Pairs of peaks survive noise more often than triplets and need no stored index,
- * but too many of them match by chance for anything larger than an album.
+ * but too many of them match by chance for anything longer than a few tracks.
  */
-const QUERY_PEAK_COUNT = 250;
-const QUERY_PEAKS_PER_BLOCK = 40;
-const REFERENCE_PEAKS_PER_BLOCK = 10;
-const HIT_CAPACITY = 60_000;
-const MAX_VOTES_PER_KEY = 8;
+const QUERY_PEAK_COUNT = 160;
+const QUERY_PEAKS_PER_BLOCK = 20;
+const REFERENCE_PEAKS_PER_BLOCK = 8;
+const MAX_VOTES_PER_KEY = 4;
 
 const PITCH_BIN_CENTS = 200;
 const INTERVAL_BIN_CENTS = 20;
@@ -40,10 +39,11 @@ export const FULL_PITCH_SHIFT_RANGE: PitchShiftRange = {
   maximum: MAX_PITCH_SHIFT,
 };
 
-export interface PairCollector {
-  hits: Hits;
-  /** Adds the hits of reference peaks whose time 0 lies at `startPosition` on the timeline. */
-  addReference(peaks: Peak[], startPosition: number): void;
+/** The pairs of a query as votes, with their indexes under every key that they may have in a reference. */
+export interface PairTable {
+  range: PitchShiftRange;
+  votes: Vote[];
+  voteIndexesByKey: Map<number, number[]>;
 }
 
 function computeKey(pitch: number, interval: number, delay: number): number {
@@ -69,11 +69,7 @@ function forEachPair<Member extends Peak>(
   });
 }
 
-/** Returns the query's pairs as votes, and their indexes under every key that they may have in a reference. */
-function indexQueryPairs(
-  query: PreparedQuery,
-  range: PitchShiftRange,
-): { votes: Vote[]; voteIndexesByKey: Map<number, number[]> } {
+export function createPairTable(query: PreparedQuery, range: PitchShiftRange): PairTable {
   const votes: Vote[] = [];
   const voteIndexesByKey = new Map<number, number[]>();
   forEachPair(
@@ -96,27 +92,25 @@ function indexQueryPairs(
       }
     },
   );
-  return { votes, voteIndexesByKey };
+  return { range, votes, voteIndexesByKey };
 }
 
-export function createPairCollector(query: PreparedQuery, range: PitchShiftRange): PairCollector {
-  const { votes, voteIndexesByKey } = indexQueryPairs(query, range);
-  const hits = { ...createHits(HIT_CAPACITY), votes };
-
-  return {
-    hits,
-    addReference(peaks, startPosition) {
-      forEachPair(peaks, REFERENCE_PEAKS_PER_BLOCK, (anchor, target) => {
-        const voteIndexes = voteIndexesByKey.get(
-          computeKey(anchor.pitch, target.pitch - anchor.pitch, target.time - anchor.time),
-        );
-        if (!voteIndexes) return;
-        for (const voteIndex of voteIndexes) {
-          const pitchShift = votes[voteIndex].peaks[0].pitch - anchor.pitch;
-          if (pitchShift < range.minimum || pitchShift > range.maximum) continue;
-          addHit(hits, voteIndex, startPosition + Math.floor(anchor.time), pitchShift);
-        }
-      });
-    },
-  };
+/** Finds the query's pairs among the peaks of a reference. */
+export function collectPairHits(
+  { range, votes, voteIndexesByKey }: PairTable,
+  referencePeaks: Peak[],
+): Hits {
+  const hits = { ...createHits(referencePeaks.length), votes };
+  forEachPair(referencePeaks, REFERENCE_PEAKS_PER_BLOCK, (anchor, target) => {
+    const voteIndexes = voteIndexesByKey.get(
+      computeKey(anchor.pitch, target.pitch - anchor.pitch, target.time - anchor.time),
+    );
+    if (!voteIndexes) return;
+    for (const voteIndex of voteIndexes) {
+      const pitchShift = votes[voteIndex].peaks[0].pitch - anchor.pitch;
+      if (pitchShift >= range.minimum && pitchShift <= range.maximum)
+        addHit(hits, voteIndex, Math.floor(anchor.time), pitchShift);
+    }
+  });
+  return hits;
 }

@@ -6,21 +6,22 @@ import { convertPitchShiftToSpeedRatio } from './speed.ts';
 import type { Placement } from './voting.ts';
 
 const MIN_PAIR_COUNT = 16;
-const MIN_LOG_ODDS = 1;
+const MIN_LOG_ODDS = 1.5;
 const CERTAIN_LOG_ODDS = 8;
 /** A recording that pairs this share of the best one's weight holds the same audio. */
 const DUPLICATE_WEIGHT_RATIO = 0.85;
 
 /** A logistic regression on the logarithms of the evidence. `floor` keeps a value near 0 from dominating. */
 const TERMS: { name: keyof Evidence; coefficient: number; floor: number }[] = [
-  { name: 'spread', coefficient: 20.66, floor: 0.3 },
-  { name: 'chanceWeight', coefficient: -11.01, floor: 0.3 },
-  { name: 'strongestShare', coefficient: 3.64, floor: 0.01 },
-  { name: 'referenceWeight', coefficient: 4.34, floor: 0.3 },
-  { name: 'pairWeight', coefficient: -12.26, floor: 0.3 },
-  { name: 'exactPairWeight', coefficient: 6.41, floor: 0.3 },
+  { name: 'spread', coefficient: 20.37, floor: 0.3 },
+  { name: 'chanceWeight', coefficient: -10.7, floor: 0.3 },
+  { name: 'strongestShare', coefficient: 3.56, floor: 0.01 },
+  { name: 'referenceWeight', coefficient: 6.94, floor: 0.3 },
+  { name: 'pitchVariety', coefficient: -2.22, floor: 0.075 },
+  { name: 'pairWeight', coefficient: -16.33, floor: 0.3 },
+  { name: 'exactPairWeight', coefficient: 8.03, floor: 0.3 },
 ];
-const INTERCEPT = -31.14;
+const INTERCEPT = -22.41;
 
 export interface VerifiedMatch {
   recordingId: number;

@@ -60,18 +60,11 @@ export function addHit(hits: Hits, voteIndex: number, position: number, pitchShi
 
 /** Returns the `centerPosition` that each hit implies, plus the query's length so that none is negative. */
 function computeSortKeys(query: PreparedQuery, hits: Hits): Uint32Array {
-  const framesToCenter = Float32Array.from(
-    hits.votes,
-    (vote) => query.frameCount / 2 - vote.peaks[0].time,
-  );
   const sortKeys = new Uint32Array(hits.count);
   for (let index = 0; index < hits.count; index++) {
     const speedRatio = SPEED_RATIOS[hits.pitchShifts[index] + MAX_PITCH_SHIFT];
-    sortKeys[index] =
-      hits.positions[index] +
-      1 +
-      speedRatio * framesToCenter[hits.voteIndexes[index]] +
-      query.frameCount;
+    const framesToCenter = query.frameCount / 2 - hits.votes[hits.voteIndexes[index]].peaks[0].time;
+    sortKeys[index] = hits.positions[index] + 1 + speedRatio * framesToCenter + query.frameCount;
   }
   return sortKeys;
 }
@@ -107,7 +100,8 @@ export function selectBestCandidates<Scored extends Candidate>(
 export function findCandidates(query: PreparedQuery, hits: Hits, maxCount: number): Candidate[] {
   const sortKeys = computeSortKeys(query, hits);
   const order = sortIndexesByKey(sortKeys);
-  const sortedKeys = order.map((hitIndex) => sortKeys[hitIndex]);
+  const sortedKeys = new Uint32Array(hits.count);
+  for (let rank = 0; rank < hits.count; rank++) sortedKeys[rank] = sortKeys[order[rank]];
   const scoreCluster = createClusterScorer(query, hits);
   const cluster: number[] = [];
   let candidates: Candidate[] = [];

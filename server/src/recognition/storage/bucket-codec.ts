@@ -8,8 +8,6 @@ import { KEY_BITS } from '../matching/triplet-hash.ts';
  */
 export const MAX_BUCKET_SHIFT = 16;
 const VALUE_SIZE = 4;
-/** A row costs about 50 bytes and a microsecond, so small segments put several keys in one. */
-const POSTINGS_PER_BUCKET = 1;
 /** A query reads most of a segment below this size whatever its buckets, so it gets few rows, which are quick to write. */
 const SMALL_SEGMENT_POSTING_COUNT = 100_000;
 /** `select` puts the bucket number and the byte length (big-endian int4) before each bucket. */
@@ -22,9 +20,10 @@ export interface EncodedBuckets {
   bytes: Buffer;
 }
 
+/** Allows about as many buckets as postings. Keys are skewed, so a bucket in use holds 4 to 10. */
 export function chooseBucketShift(postingCount: number): number {
   if (postingCount < SMALL_SEGMENT_POSTING_COUNT) return MAX_BUCKET_SHIFT;
-  const bucketBits = Math.round(Math.log2(postingCount / POSTINGS_PER_BUCKET));
+  const bucketBits = Math.round(Math.log2(postingCount));
   return Math.max(0, KEY_BITS - bucketBits);
 }
 
@@ -39,18 +38,20 @@ export function encodeBuckets({ keys, values }: Postings, bucketShift: number): 
   const buckets: number[] = [];
   const boundaries: number[] = [];
 
-  sortIndexesByKey(keys).forEach((postingIndex, rank) => {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const order = sortIndexesByKey(keys);
+  for (let rank = 0, previousBucket = -1; rank < order.length; rank++) {
+    const key = keys[order[rank]];
     const byteIndex = rank * postingSize;
-    const bucket = keys[postingIndex] >>> bucketShift;
-    if (bucket !== buckets.at(-1)) {
-      buckets.push(bucket);
+    if (key >>> bucketShift !== previousBucket) {
+      previousBucket = key >>> bucketShift;
+      buckets.push(previousBucket);
       boundaries.push(byteIndex);
     }
-    bytes.writeUInt32LE(values[postingIndex], byteIndex);
-    if (bucketShift > 0) bytes[byteIndex + VALUE_SIZE] = keys[postingIndex] & lowKeyMask;
-    if (bucketShift > 8)
-      bytes[byteIndex + VALUE_SIZE + 1] = (keys[postingIndex] & lowKeyMask) >>> 8;
-  });
+    view.setUint32(byteIndex, values[order[rank]], true);
+    if (bucketShift > 0) bytes[byteIndex + VALUE_SIZE] = key & lowKeyMask;
+    if (bucketShift > 8) bytes[byteIndex + VALUE_SIZE + 1] = (key & lowKeyMask) >>> 8;
+  }
   return { buckets, boundaries: [...boundaries, bytes.length], bytes };
 }
 

@@ -41,19 +41,19 @@ export function decodeChunks(chunks: Chunk[]): Peak[] {
   return peaks;
 }
 
-/** Returns the chunks of each recording in time order, at most `maxChunkCount` in all. */
+/** Returns the chunks of each recording that start before `endFrame`, in time order. */
 export async function readChunks(
   db: Database,
   recordingIds: number[],
-  maxChunkCount: number,
+  endFrame: number,
 ): Promise<Map<number, Chunk[]>> {
   const rows = await db
     .selectFrom('recording_chunks')
     .selectAll()
     .where('recording_id', '=', sql<number>`any(${recordingIds})`)
+    .where('start_frame', '<', endFrame)
     .orderBy('recording_id')
     .orderBy('start_frame')
-    .limit(maxChunkCount)
     .execute();
   const chunksByRecording = new Map<number, Chunk[]>(recordingIds.map((id) => [id, []]));
   for (const row of rows) chunksByRecording.get(row.recording_id)?.push(row);

@@ -1,6 +1,6 @@
 import type { Database } from '../../db/database.ts';
 import { HASH_VERSION } from '../matching/triplet-hash.ts';
-import { CHUNK_FRAME_COUNT, decodeChunks, readChunks } from './chunks.ts';
+import { decodeChunks, readChunks } from './chunks.ts';
 import { selectSegmentsToMerge } from './merge-policy.ts';
 import { mergeSegments } from './merge.ts';
 import { createRecordingSegment } from './recordings.ts';
@@ -20,11 +20,7 @@ async function rehashSegment(trx: Database, segment: Segment, signal?: AbortSign
     .execute();
   for (const { id, frame_count: frameCount } of recordings) {
     signal?.throwIfAborted();
-    const chunksByRecording = await readChunks(
-      trx,
-      [id],
-      Math.ceil(frameCount / CHUNK_FRAME_COUNT),
-    );
+    const chunksByRecording = await readChunks(trx, [id], frameCount);
     const peaks = decodeChunks(chunksByRecording.get(id) ?? []);
     const segmentId = await createRecordingSegment(trx, { peaks, frameCount }, segment.owner_id);
     await trx

@@ -10,6 +10,10 @@ import { hasOwner, toIntegerArray } from './sql.ts';
 /** Compaction keeps an owner below this number. During a bulk import the smallest segments wait for it. */
 const MAX_SEGMENTS_PER_OWNER = 32;
 
+interface BucketsRow {
+  buckets: string | null;
+}
+
 export interface SegmentSpan {
   segmentId: number;
   /** Selects the recording. */
@@ -53,17 +57,19 @@ export async function readPostings(
     .filter((bucket, index, all) => bucket !== all[index - 1]);
   // The subqueries hide both values from the planner. It would estimate each array element, and it takes
   // a segment that is newer than its statistics for a few rows, which it scans and compares with every element.
-  const { rows } = await sql<{ buckets: string | null }>`
-    with probed as materialized (
-      select bucket, postings, length(postings) as size from index_buckets
-      where segment_id = (select ${segment.id}::int) and bucket = any((select ${toIntegerArray(buckets)})::int[])
-    ), totals as (
-      select size, sum(sum(size)) over (order by size) as total_size from probed group by size
-    )
-    select ${aggregatedBuckets} as buckets from probed
-    where size <= (select max(size) from totals where total_size <= ${maxPostingCount * getPostingSize(segment.bucket_shift)})`.execute(
-    db,
-  );
+  const probedRows = sql`
+    select bucket, postings, length(postings) as size from index_buckets
+    where segment_id = (select ${segment.id}::int) and bucket = any((select ${toIntegerArray(buckets)})::int[])`;
+  const maxSize = maxPostingCount * getPostingSize(segment.bucket_shift);
+  const statement =
+    segment.posting_count <= maxPostingCount
+      ? sql<BucketsRow>`select ${aggregatedBuckets} as buckets from (${probedRows}) as probed`
+      : sql<BucketsRow>`
+          with probed as materialized (${probedRows}),
+          totals as (select size, sum(sum(size)) over (order by size) as total_size from probed group by size)
+          select ${aggregatedBuckets} as buckets from probed
+          where size <= (select max(size) from totals where total_size <= ${maxSize})`;
+  const { rows } = await statement.execute(db);
   return decodeBuckets(Buffer.from(rows[0].buckets ?? '', 'base64'), segment.bucket_shift);
 }
 

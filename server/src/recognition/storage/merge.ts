@@ -18,7 +18,9 @@ import {
 import { toIntegerArray } from './sql.ts';
 
 /** Bounds the memory of a merge and the time for which it blocks the event loop. */
-const POSTINGS_PER_STEP = 50_000;
+const MIN_POSTINGS_PER_STEP = 50_000;
+/** Each step reads from every source, so the thousands of segments of a bulk import take longer steps. */
+const POSTINGS_PER_SOURCE_AND_STEP = 100;
 
 interface Move {
   recordingId: number;
@@ -88,25 +90,26 @@ async function readMovedPostings(
     trx,
   );
 
-  const movedKeys: number[] = [];
-  const movedValues: number[] = [];
-  for (const row of rows) {
-    const moves = layout.movesBySegment.get(row.id) ?? [];
-    const { keys, values } = decodeBuckets(
-      Buffer.from(row.buckets ?? '', 'base64'),
-      row.bucket_shift,
-    );
-    values.forEach((value, index) => {
-      const position = getPosition(value);
+  const sources = rows.map((row) => ({
+    moves: layout.movesBySegment.get(row.id) ?? [],
+    ...decodeBuckets(Buffer.from(row.buckets ?? '', 'base64'), row.bucket_shift),
+  }));
+  const movedKeys = new Uint32Array(sources.reduce((count, { keys }) => count + keys.length, 0));
+  const movedValues = new Uint32Array(movedKeys.length);
+  let movedCount = 0;
+  for (const { moves, keys, values } of sources) {
+    for (let index = 0; index < keys.length; index++) {
+      const position = getPosition(values[index]);
       const move = findMove(moves, position);
-      if (!move) return;
-      movedKeys.push(keys[index]);
-      movedValues.push(
-        createPostingValue(position - move.oldPosition + move.newPosition, getFinePitch(value)),
+      if (!move) continue;
+      movedKeys[movedCount] = keys[index];
+      movedValues[movedCount++] = createPostingValue(
+        position - move.oldPosition + move.newPosition,
+        getFinePitch(values[index]),
       );
-    });
+    }
   }
-  return { keys: new Uint32Array(movedKeys), values: new Uint32Array(movedValues) };
+  return { keys: movedKeys.subarray(0, movedCount), values: movedValues.subarray(0, movedCount) };
 }
 
 /** Replaces segments of one owner by a single one, without the postings of deleted recordings. */
@@ -125,7 +128,11 @@ export async function mergeSegments(
   });
 
   // A step covers whole buckets of every segment.
-  const stepBits = Math.max(0, Math.ceil(Math.log2(sourcePostingCount / POSTINGS_PER_STEP)));
+  const postingsPerStep = Math.max(
+    MIN_POSTINGS_PER_STEP,
+    POSTINGS_PER_SOURCE_AND_STEP * sources.length,
+  );
+  const stepBits = Math.max(0, Math.ceil(Math.log2(sourcePostingCount / postingsPerStep)));
   const keysPerStep = 2 ** Math.max(MAX_BUCKET_SHIFT, KEY_BITS - stepBits);
   let postingCount = 0;
   for (let startKey = 0; startKey < 2 ** KEY_BITS; startKey += keysPerStep) {

@@ -4,7 +4,7 @@ import { createSampleFingerprint, getReference } from '../../../test/recognition
 import { createTestContext } from '../../../test/test-server.ts';
 import type { Context } from '../../context.ts';
 import { decodeQuery, encodeReference, FingerprintFormatError } from '../../fingerprint.ts';
-import { searchRecordings } from '../album-search.ts';
+import { searchAlbumOpenings } from '../album-search.ts';
 import { searchIndex } from '../index-search.ts';
 import { prepareQuery } from '../matching/prepared-query.ts';
 import { compactIndex } from './compaction.ts';
@@ -149,11 +149,11 @@ describe('transferRecordings', () => {
   });
 });
 
-describe('searchRecordings', () => {
+describe('searchAlbumOpenings', () => {
   it('matches from the stored peaks alone', async () => {
     const recordingIds = await addTunes([1, 2, 3]);
     await context.db.deleteFrom('index_buckets').execute();
-    expect(await searchRecordings(context.db, createQuery(2), recordingIds)).toMatchObject([
+    expect(await searchAlbumOpenings(context.db, createQuery(2), recordingIds)).toMatchObject([
       { recordingId: recordingIds[1] },
     ]);
   });
