@@ -1,3 +1,4 @@
+import { memoize } from '../memoize.ts';
 import type { DiscogsMaster, DiscogsRelease } from '../upstream/discogs-schemas.ts';
 import { formatArtists } from './names.ts';
 import type { Attribution } from './schemas.ts';
@@ -13,10 +14,11 @@ export function getReleaseArtist(release: Pick<DiscogsRelease, 'artists'>): stri
   return formatArtists(release.artists) || 'Unknown Artist';
 }
 
-export function getReleaseTracklist(release: DiscogsRelease | DiscogsMaster): Tracklist {
+/** The upstream cache hands out one object for a release, so each is parsed once. */
+export const getReleaseTracklist = memoize((release: DiscogsRelease | DiscogsMaster): Tracklist => {
   const formats = 'formats' in release ? release.formats : [];
   return parseTracklist(release.tracklist, getReleaseArtist(release), formats);
-}
+});
 
 export function getCoverUrl({ images }: DiscogsRelease): string | undefined {
   const usableImages = images.filter((image) => image.uri !== '');

@@ -3,10 +3,16 @@ import { resolveAlbum, type AlbumRequest } from '../albums/resolve-album.ts';
 import type { Attribution } from '../albums/schemas.ts';
 import { getAlbumArt } from '../albums/service.ts';
 import type { Context } from '../context.ts';
+import { memoize } from '../memoize.ts';
+import type { DiscogsRelease } from '../upstream/discogs-schemas.ts';
 import { buildCredits } from './credits.ts';
 import { buildPressingDetails } from './pressing-details.ts';
 import type { LinerNotes, StorySource } from './schemas.ts';
 import { lookUpStories } from './story-lookup.ts';
+
+const getCredits = memoize((release: DiscogsRelease) =>
+  buildCredits(release, getReleaseTracklist(release)),
+);
 
 function createWikipediaAttribution({ url, license }: StorySource): Attribution {
   return { source: 'wikipedia', text: `Text from Wikipedia, shortened, under ${license}.`, url };
@@ -15,7 +21,7 @@ function createWikipediaAttribution({ url, license }: StorySource): Attribution 
 export async function getLinerNotes(context: Context, request: AlbumRequest): Promise<LinerNotes> {
   const album = await resolveAlbum(context, request);
   const { release } = album;
-  const credits = release ? buildCredits(release, getReleaseTracklist(release)) : [];
+  const credits = release ? getCredits(release) : [];
   const [{ artUrl, palette }, { albumStory, songStories, isComplete }] = await Promise.all([
     getAlbumArt(context, album),
     lookUpStories(context, album, credits),

@@ -16,6 +16,10 @@ export interface Cached<Value> {
   fetchedAt: Date;
 }
 
+interface Entry extends Cached<unknown> {
+  expiresAt: Date;
+}
+
 /** Upstream results in PostgreSQL. An expired value is never returned. Callers must not mutate one. */
 export interface UpstreamCache {
   /** Concurrent calls for one `key`, on any instance, run `load` once and share its outcome. */
@@ -30,6 +34,10 @@ export function createCacheKey(namespace: string, parameters: unknown): string {
   return `${namespace}:${createHash('sha256').update(JSON.stringify(parameters)).digest('hex')}`;
 }
 
+function toEntry(row: { value: unknown; fetched_at: Date; expires_at: Date }): Entry {
+  return { value: row.value, fetchedAt: row.fetched_at, expiresAt: row.expires_at };
+}
+
 function isDeferred(error: unknown): boolean {
   return error instanceof UpstreamError && error.failure.kind === 'deferred';
 }
@@ -40,9 +48,14 @@ export function createUpstreamCache({ config, db, clock }: BaseContext): Upstrea
   const keyPrefix = `${createCacheKey(`v${FORMAT_VERSION}`, baseUrls).slice(0, 16)}:`;
   const toStoredKey = (key: string): string => keyPrefix + key;
   // A value never changes before it expires, so each instance can keep the recent ones.
-  const recentValues = new LRUCache<string, Cached<unknown>>({ max: MAX_MEMORY_ENTRY_COUNT });
-  const pendingLoads = new Map<string, Promise<Cached<unknown>>>();
+  const recentValues = new LRUCache<string, Entry>({ max: MAX_MEMORY_ENTRY_COUNT });
+  const pendingLoads = new Map<string, Promise<Entry>>();
   const hasNoLease = sql<boolean>`coalesce(upstream_cache.lease_expires_at <= now(), true)`;
+
+  function findRecent(key: string): Entry | undefined {
+    const entry = recentValues.get(key);
+    return entry && entry.expiresAt > clock.now() ? entry : undefined;
+  }
 
   /** A lease instead of a lock, so that no connection is held during the upstream request. */
   async function acquireLease(key: string): Promise<boolean> {
@@ -70,7 +83,7 @@ export function createUpstreamCache({ config, db, clock }: BaseContext): Upstrea
     key: string,
     ttlMs: number,
     load: () => Promise<unknown>,
-  ): Promise<Cached<unknown>> {
+  ): Promise<Entry> {
     const releaseLease = db
       .updateTable('upstream_cache')
       .set({ lease_expires_at: null })
@@ -82,7 +95,7 @@ export function createUpstreamCache({ config, db, clock }: BaseContext): Upstrea
       await releaseLease
         .set({ value: JSON.stringify(value), fetched_at: fetchedAt, expires_at: expiresAt })
         .execute();
-      return { value, fetchedAt };
+      return { value, fetchedAt, expiresAt };
     } catch (error) {
       const isShared = error instanceof UpstreamError && !isDeferred(error);
       await releaseLease
@@ -96,15 +109,14 @@ export function createUpstreamCache({ config, db, clock }: BaseContext): Upstrea
     key: string,
     ttlMs: number,
     load: () => Promise<unknown>,
-  ): Promise<Cached<unknown>> {
+  ): Promise<Entry> {
     for (let hasWaited = false; ; hasWaited = true) {
       const row = await db
         .selectFrom('upstream_cache')
         .select(['value', 'failure', 'fetched_at', 'expires_at', hasNoLease.as('has_no_lease')])
         .where('key', '=', key)
         .executeTakeFirst();
-      if (row && row.expires_at > clock.now())
-        return { value: row.value, fetchedAt: row.fetched_at };
+      if (row && row.expires_at > clock.now()) return toEntry(row);
       if (hasWaited && row?.failure) throw new UpstreamError(row.failure);
       if ((row?.has_no_lease ?? true) && (await acquireLease(key))) {
         return loadAndStore(key, ttlMs, load);
@@ -118,8 +130,8 @@ export function createUpstreamCache({ config, db, clock }: BaseContext): Upstrea
     ttlMs: number,
     load: () => Promise<Value>,
   ): Promise<Cached<Value>> {
-    const recent = recentValues.get(key) as Cached<Value> | undefined;
-    if (recent && recent.fetchedAt.getTime() + ttlMs > clock.now().getTime()) return recent;
+    const recent = findRecent(key);
+    if (recent) return recent as Cached<Value>;
 
     const pendingLoad = pendingLoads.get(key) as Promise<Cached<Value>> | undefined;
     if (pendingLoad) {
@@ -142,13 +154,22 @@ export function createUpstreamCache({ config, db, clock }: BaseContext): Upstrea
     getOrLoad,
 
     async findMany<Value>(keys: string[]) {
+      const entries = new Map(keys.map((key) => [key, findRecent(key)]));
+      const missingKeys = keys.filter((key) => !entries.get(key));
       const rows = await db
         .selectFrom('upstream_cache')
-        .select(['key', 'value'])
-        .where(sql<boolean>`key = any(${keys.map(toStoredKey)})`)
+        .select(['key', 'value', 'fetched_at', 'expires_at'])
+        .where(sql<boolean>`key = any(${missingKeys.map(toStoredKey)})`)
         .where('expires_at', '>', clock.now())
         .execute();
-      return new Map(rows.map((row) => [row.key.slice(keyPrefix.length), row.value as Value]));
+      for (const row of rows) {
+        const key = row.key.slice(keyPrefix.length);
+        entries.set(key, toEntry(row));
+        recentValues.set(key, toEntry(row));
+      }
+      return new Map(
+        [...entries].flatMap(([key, entry]) => (entry ? [[key, entry.value as Value]] : [])),
+      );
     },
 
     async deleteExpired() {
