@@ -16,6 +16,8 @@ import { PlayList } from './play-list';
 import { usePlays } from './use-plays';
 
 const SEARCH_DEBOUNCE_MS = 120;
+// Preparing a large history takes main-thread time, so the first rows are drawn before it.
+const PREPARE_SEARCH_DELAY_MS = 300;
 const MAX_SEARCH_LENGTH = 100;
 
 export function HistoryScreen(): ReactElement {
@@ -35,9 +37,12 @@ export function HistoryScreen(): ReactElement {
 
   useEffect(() => {
     if (!query.isSuccess) return;
-    history
-      .prepareSearch()
-      .catch((error: unknown) => console.warn('Search was not prepared', error));
+    const timer = setTimeout(() => {
+      history
+        .prepareSearch()
+        .catch((error: unknown) => console.warn('Search was not prepared', error));
+    }, PREPARE_SEARCH_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [history, query.isSuccess]);
 
   function resetControls(): void {
