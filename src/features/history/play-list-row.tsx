@@ -79,7 +79,7 @@ export function PlayListRow(props: PlayListRowProps): ReactElement {
             <Artwork artUrl={play.artUrl} size={ROW_ARTWORK_SIZE} />
             <YStack flex={1}>
               <XStack alignItems="center" gap="$sm">
-                <Text variant="row" numberOfLines={1} style={styles.title}>
+                <Text variant="row" numberOfLines={2} style={styles.title}>
                   {play.trackTitle}
                 </Text>
                 <Text variant="time" tone="secondaryText">

@@ -11,7 +11,7 @@ import { formatDuration } from '@/lib/format';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import { CodeDisplay } from './code-display';
-import { ErrorText } from './error-text';
+import { SyncErrorText } from './sync-error-text';
 import { DEVICE_LIST_KEY, useDeviceList } from './use-device-list';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
@@ -88,7 +88,7 @@ function LinkCodeContent({ onClose }: { onClose(): void }): ReactElement {
   if (error === null) return <LoadingState label="Getting a code…" />;
   return (
     <>
-      <ErrorText error={error} />
+      <SyncErrorText error={error} />
       <Button label="Try again" onPress={() => mutate()} />
     </>
   );

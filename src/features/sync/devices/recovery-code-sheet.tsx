@@ -9,7 +9,7 @@ import { useSetting } from '@/features/settings/use-setting';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import { CodeDisplay } from './code-display';
-import { ErrorText } from './error-text';
+import { SyncErrorText } from './sync-error-text';
 import { DEVICE_LIST_KEY, useDeviceList } from './use-device-list';
 
 const FILE_NAME = 'gatefold-recovery-code.txt';
@@ -27,7 +27,7 @@ function NewCode({ code, onClose }: { code: string; onClose(): void }): ReactEle
         can see your history.
       </Text>
       <CodeDisplay code={code} />
-      <ErrorText error={saving.error} />
+      <SyncErrorText error={saving.error} />
       <YStack gap="$sm">
         <Button
           label="Save as a file"
@@ -60,7 +60,7 @@ function RecoveryCodeContent({ onClose }: { onClose(): void }): ReactElement {
           : 'Gatefold has no accounts. After a reinstall or on a new phone, this code brings back your learned records. Turn on sync to include your history and settings.'}
       </Text>
       {!hasNoCode && <Text tone="secondaryText">Any earlier recovery code stops working.</Text>}
-      <ErrorText error={creation.error} />
+      <SyncErrorText error={creation.error} />
       <Button
         label="Create a recovery code"
         icon="key-outline"
