@@ -2,8 +2,7 @@ import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import type { Album } from '@/lib/api/api-types';
-import { requestData } from '@/lib/api/request-data';
-import { runWithTimeout } from '@/lib/api/run-with-timeout';
+import { requestWithTimeout } from '@/lib/api/request-data';
 
 /** Longer than a recognition's, because the server may wait for Discogs and Wikipedia. */
 export const LOOKUP_TIMEOUT_MS = 25_000;
@@ -15,8 +14,8 @@ export function createAlbumQuery(
   return queryOptions({
     queryKey: ['album', id],
     queryFn: () =>
-      runWithTimeout(LOOKUP_TIMEOUT_MS, (signal) =>
-        requestData(api.GET('/albums/{id}', { params: { path: { id } }, signal })),
+      requestWithTimeout(LOOKUP_TIMEOUT_MS, (signal) =>
+        api.GET('/albums/{id}', { params: { path: { id } }, signal }),
       ),
   });
 }

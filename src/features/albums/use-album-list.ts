@@ -5,8 +5,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { ApiSchemas } from '@/lib/api/api-types';
-import { requestData } from '@/lib/api/request-data';
-import { runWithTimeout } from '@/lib/api/run-with-timeout';
+import { requestWithTimeout } from '@/lib/api/request-data';
 import { useSetting } from '@/features/settings/use-setting';
 import { useRuntime } from '@/runtime/runtime-context';
 
@@ -24,15 +23,13 @@ export function useAlbumList(searchText: string, albumId: string | null): AlbumL
     enabled: searchText !== '' || pressingsId !== null,
     initialPageParam: 1,
     queryFn: ({ pageParam: page }) =>
-      runWithTimeout(LOOKUP_TIMEOUT_MS, (signal) =>
-        requestData(
-          pressingsId === null
-            ? api.GET('/albums/search', { params: { query: { q: searchText, page } }, signal })
-            : api.GET('/albums/{id}/pressings', {
-                params: { path: { id: pressingsId }, query: { medium, page } },
-                signal,
-              }),
-        ),
+      requestWithTimeout(LOOKUP_TIMEOUT_MS, (signal) =>
+        pressingsId === null
+          ? api.GET('/albums/search', { params: { query: { q: searchText, page } }, signal })
+          : api.GET('/albums/{id}/pressings', {
+              params: { path: { id: pressingsId }, query: { medium, page } },
+              signal,
+            }),
       ),
     getNextPageParam: (lastPage) => lastPage.nextPage,
   });

@@ -6,8 +6,7 @@ import { createRetryingWriter } from '@/features/history/retrying-writer';
 import { createScheduler } from '@/features/sync/engine/scheduler';
 import type { ApiClient } from '@/lib/api/api-client';
 import type { ApiSchemas } from '@/lib/api/api-types';
-import { ApiError, requestData } from '@/lib/api/request-data';
-import { runWithTimeout } from '@/lib/api/run-with-timeout';
+import { ApiError, requestWithTimeout } from '@/lib/api/request-data';
 import type { Network } from '@/lib/network';
 import {
   openPersistedStore,
@@ -114,8 +113,8 @@ export async function createUploadQueue(
     try {
       const tracks = tracksById.get(id) ?? (await readStoredValue(storage, getTracksFormat(id)));
       if (tracks === null) return setStatus(id, 'rejected');
-      await runWithTimeout(UPLOAD_TIMEOUT_MS, (signal) =>
-        requestData(api.POST('/enrollments', { body: { pressingId, tracks }, signal })),
+      await requestWithTimeout(UPLOAD_TIMEOUT_MS, (signal) =>
+        api.POST('/enrollments', { body: { pressingId, tracks }, signal }),
       );
       discard((upload) => upload.id === id);
       void refreshEnrollmentQueries(queryClient);

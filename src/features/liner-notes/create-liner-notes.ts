@@ -6,8 +6,7 @@ import { getPressingId, type AlbumReference } from '@/features/albums/album-refe
 import type { NowPlaying } from '@/features/listening/now-playing';
 import type { ApiClient } from '@/lib/api/api-client';
 import type { LinerNotes } from '@/lib/api/api-types';
-import { requestData } from '@/lib/api/request-data';
-import { runWithTimeout } from '@/lib/api/run-with-timeout';
+import { requestWithTimeout } from '@/lib/api/request-data';
 import type { Clock } from '@/lib/clock';
 import type { DeviceStorage } from '@/lib/persisted-store';
 
@@ -60,10 +59,8 @@ export async function createLinerNotes({
       queryKey: ['liner-notes', pressingId],
       async queryFn() {
         const initialDeletionCount = deletionCount;
-        const notes = await runWithTimeout(LOOKUP_TIMEOUT_MS, (signal) =>
-          requestData(
-            api.GET('/albums/{id}/notes', { params: { path: { id: pressingId } }, signal }),
-          ),
+        const notes = await requestWithTimeout(LOOKUP_TIMEOUT_MS, (signal) =>
+          api.GET('/albums/{id}/notes', { params: { path: { id: pressingId } }, signal }),
         );
         if (deletionCount !== initialDeletionCount) return notes;
         await saveNotes(pressingId, notes).catch((error) =>

@@ -32,6 +32,20 @@ export async function requestData<Data>(request: Promise<ApiResult<Data>>): Prom
   throw new ApiError(body?.message ?? `HTTP ${response.status}`, response.status, body?.code);
 }
 
+/** Like `requestData`, and aborts after `timeoutMs`. On phones `fetch` has no timeout. */
+export async function requestWithTimeout<Data>(
+  timeoutMs: number,
+  sendRequest: (signal: AbortSignal) => Promise<ApiResult<Data>>,
+): Promise<Data> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  try {
+    return await requestData(sendRequest(controller.signal));
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
 export function isOfflineError(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }
