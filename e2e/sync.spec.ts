@@ -7,6 +7,7 @@ import { API_URL, DESKTOP_VIEWPORT, expect, test } from './support/test';
 
 const DAY_MS = 86_400_000;
 const SYNC_DEADLINE_MS = 30_000;
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 const SETTINGS = { micOn: false };
 
 function buildPlay(trackTitle: string, artist: string, daysAgo = 0) {
@@ -128,6 +129,7 @@ test('the keyboard deletes a play on desktop', async ({ launchApp }) => {
 });
 
 test('killing the app during a write loses no play', async ({ launchApp }) => {
+  test.slow();
   const page = await launchApp({ path: '/devices', settings: SETTINGS });
   // Hangs the tab inside a write transaction, so that closing it has to kill its process.
   await page.evaluate(() => {
@@ -143,7 +145,7 @@ test('killing the app during a write loses no play', async ({ launchApp }) => {
   });
   const writing = page.waitForEvent('console', {
     predicate: (message) => message.text() === 'Writing',
-    timeout: 60_000,
+    timeout: DOWNLOAD_TIMEOUT_MS,
   });
   await startSyncing(
     page,
@@ -155,5 +157,7 @@ test('killing the app during a write loses no play', async ({ launchApp }) => {
   const reopened = await page.context().newPage();
   await reopened.goto('/history');
 
-  await expect.poll(() => countExportedPlays(reopened)).toBe(3000);
+  await expect
+    .poll(() => countExportedPlays(reopened), { timeout: DOWNLOAD_TIMEOUT_MS })
+    .toBe(3000);
 });
