@@ -100,7 +100,10 @@ export async function createEnrollment(dependencies: EnrollmentDependencies): Pr
   function dismissResult(): void {
     const { learning } = store.getState();
     if (learning.phase !== 'finished') return;
-    if (learning.learnedTrackCount > 0) preferencesStore.setState({ hasOfferedRecoveryCode: true });
+    // The recovery code is offered only once the server has something to recover.
+    const isPending = uploads.store.getState().uploads.some(({ id }) => id === learning.uploadId);
+    if (learning.uploadId !== null && !isPending)
+      preferencesStore.setState({ hasOfferedRecoveryCode: true });
     store.setState(INACTIVE);
   }
 

@@ -3,7 +3,7 @@ import { LEVEL_DURATION_MS } from './levels.ts';
 export interface Gap {
   /** When the sound after the gap starts. */
   endMs: number;
-  /** From 0 to about 5. Above `CLEAR_GAP_STRENGTH` it is very likely a gap between tracks. */
+  /** Up to 5. Above `CLEAR_GAP_STRENGTH` it is very likely a gap between tracks. */
   strength: number;
 }
 
@@ -20,8 +20,30 @@ const MAX_DEPTH_DB = 35;
 /** A gap lasts while the level stays within this of its lowest window. */
 const ONSET_RISE_DB = 1.7;
 /** A dip this far above the side's noise floor has 1/e of the strength of one that reaches it. */
-const FLOOR_SCALE_DB = 2;
-const FULL_LENGTH_MS = 2200;
+const FLOOR_SCALE_DB = 3;
+const FULL_LENGTH_MS = 1700;
+const MEDIAN_RADIUS = 2;
+/** A gap with others this close on both sides is more likely one of a track's many rests. */
+const NEIGHBOURHOOD_MS = 45_000;
+const NEIGHBOUR_PENALTY = 0.45;
+
+/** Removes clicks and the noise's own fluctuation, and keeps the onset after a gap sharp. */
+function applyMedianFilter(levelsDb: number[]): number[] {
+  return levelsDb.map((_, index) => {
+    const window = levelsDb.slice(Math.max(0, index - MEDIAN_RADIUS), index + MEDIAN_RADIUS + 1);
+    return window.sort((first, second) => first - second)[Math.floor(window.length / 2)];
+  });
+}
+
+function weakenIfSurrounded(gap: Gap, gaps: Gap[]): Gap {
+  const getStrongest = (startMs: number, endMs: number): number =>
+    gaps
+      .filter((other) => other.endMs > startMs && other.endMs < endMs)
+      .reduce((strongest, { strength }) => Math.max(strongest, strength), 0);
+  const before = getStrongest(gap.endMs - NEIGHBOURHOOD_MS, gap.endMs);
+  const after = getStrongest(gap.endMs, gap.endMs + NEIGHBOURHOOD_MS);
+  return { ...gap, strength: gap.strength - NEIGHBOUR_PENALTY * Math.min(before, after) };
+}
 
 function computeWindowMeans(levelsDb: number[]): number[] {
   return levelsDb.slice(WINDOW_LENGTH - 1).map((_, start) => {
@@ -35,7 +57,9 @@ function computeWindowMeans(levelsDb: number[]): number[] {
 export function findGaps(recordedLevelsDb: number[]): Gap[] {
   const ascending = [...recordedLevelsDb].sort((first, second) => first - second);
   const musicDb = ascending[Math.floor((ascending.length * MUSIC_PERCENTILE) / 100)];
-  const levelsDb = recordedLevelsDb.map((levelDb) => Math.max(levelDb, musicDb - MAX_DEPTH_DB));
+  const levelsDb = applyMedianFilter(recordedLevelsDb).map((levelDb) =>
+    Math.max(levelDb, musicDb - MAX_DEPTH_DB),
+  );
   const dips = computeWindowMeans(levelsDb)
     .map((levelDb, start) => ({ levelDb, start }))
     .filter(({ levelDb }) => levelDb <= musicDb - MIN_DEPTH_DB)
@@ -63,5 +87,7 @@ export function findGaps(recordedLevelsDb: number[]): Gap[] {
       strength: depth * length * (1 + 4 * closenessToFloor),
     });
   }
-  return gaps.sort((first, second) => first.endMs - second.endMs);
+  return gaps
+    .map((gap) => weakenIfSurrounded(gap, gaps))
+    .sort((first, second) => first.endMs - second.endMs);
 }

@@ -7,8 +7,10 @@ export const LEVEL_DURATION_MS = FRAMES_PER_LEVEL * FRAME_DURATION_MS;
 
 /** Covers the neighbours that `computeContrasts` reads above the last pitch bin. */
 const SUMMED_BIN_COUNT = Math.min(BIN_COUNT, MAX_PITCH_BIN + 16);
-/** About that of noise. It keeps digital silence finite. */
-const MIN_SPARSITY = 0.05;
+/** Added to the tonality, which is about 0 for noise. */
+const TONALITY_FLOOR = 0.05;
+/** A low rank among a level's frames, so that crackle in a gap does not count. */
+const FRAME_RANK = 2;
 
 export interface LevelRecorder {
   push(frame: AnalysisFrame): void;
@@ -18,31 +20,32 @@ export interface LevelRecorder {
 
 /**
  * Records all that the splitter needs to know about a side: about four levels a second. Each is
- * weighted by the sparsity of its spectrum, so that notes at the noise floor do not read as a gap.
+ * weighted by how much its spectrum resembles the one before, so that notes at the noise floor do not read as a gap.
  */
 export function createLevelRecorder(): LevelRecorder {
   const levelsDb: number[] = [];
   const magnitudeSums = new Float32Array(BIN_COUNT);
-  let levelSum = 0;
-  let frameCount = 0;
+  const frameLevelsDb: number[] = [];
+  let previousContrasts: Float32Array = new Float32Array(MAX_PITCH_BIN);
 
   function completeLevel(): void {
     const contrasts = computeContrasts(magnitudeSums);
-    const sparsity = Math.max(MIN_SPARSITY, computeMeanProduct(contrasts, contrasts));
-    const levelDb = levelSum / FRAMES_PER_LEVEL + 10 * Math.log10(sparsity);
+    const tonality = Math.max(0, computeMeanProduct(contrasts, previousContrasts));
+    const frameLevelDb = frameLevelsDb.sort((first, second) => first - second)[FRAME_RANK];
+    const levelDb = frameLevelDb + 10 * Math.log10(tonality + TONALITY_FLOOR);
     levelsDb.push(Math.round(10 * levelDb) / 10);
-    levelSum = 0;
+    previousContrasts = contrasts;
+    frameLevelsDb.length = 0;
     magnitudeSums.fill(0);
   }
 
   return {
     push({ levelDb, magnitudes }: AnalysisFrame): void {
-      // The mean of decibels, not of power, so that a click in a gap hardly counts.
-      levelSum += levelDb;
-      if (++frameCount % FRAMES_PER_STEP === 0) {
+      const frameCount = frameLevelsDb.push(levelDb);
+      if (frameCount % FRAMES_PER_STEP === 0) {
         for (let bin = 0; bin < SUMMED_BIN_COUNT; bin++) magnitudeSums[bin] += magnitudes[bin];
       }
-      if (frameCount % FRAMES_PER_LEVEL === 0) completeLevel();
+      if (frameCount === FRAMES_PER_LEVEL) completeLevel();
     },
     getLevels: (count) => levelsDb.slice(0, Math.floor(count / FRAMES_PER_LEVEL)),
   };

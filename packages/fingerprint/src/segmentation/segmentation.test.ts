@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   concatenateSounds,
@@ -58,6 +58,16 @@ describe('splitSide', () => {
   it('does not cut a gapless side at a rest far from a printed end', () => {
     const spans = splitSide(createSide(60, 2, 338), createPrinted(200, 200));
     expect(getEndSeconds(spans)).toEqual([200, 400]);
+  });
+
+  it('finds every gap although one duration is misprinted', () => {
+    const spans = splitSide(createSide(200, 3, 260, 3, 200), createPrinted(200, 200, 200));
+    expect(getEndSeconds(spans)).toEqual([203, 466, 666]);
+  });
+
+  it('prefers a lone gap to one among the many rests of a track', () => {
+    const spans = splitSide(createSide(100, 1.5, 60, 1.3, 20, 3, 20, 1.3, 100), createEstimated(2));
+    expect(getEndSeconds(spans)[0]).toBe(102);
   });
 
   it('prefers a silent gap to a longer quiet passage', () => {

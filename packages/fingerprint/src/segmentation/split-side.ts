@@ -11,8 +11,9 @@ import {
   type TrackSpan,
 } from './track-span.ts';
 
-/** A clear gap outweighs one wrong length, as after a misprint, but not two, as a rest makes. */
-const MAX_PRINTED_COST = 2.8;
+/** A printed length is typically off by this share of its tolerance. */
+const TYPICAL_ERROR_RATIO = 0.25;
+const PRINTED_COST_WEIGHT = 2;
 const ESTIMATE_COST_WEIGHT = 0.8;
 /** Only the strongest gaps are candidates, which bounds the search. */
 const CANDIDATES_PER_TRACK = 3;
@@ -29,7 +30,9 @@ function getLengthCost(lengthMs: number, tracks: ExpectedTrack[]): number {
   if (lengthMs < MIN_TRACK_MS * tracks.length) return Infinity;
   const expectedMs = sumDurationsMs(tracks);
   if (hasEstimate(tracks)) return ESTIMATE_COST_WEIGHT * Math.log(lengthMs / expectedMs) ** 2;
-  return Math.min(MAX_PRINTED_COST, ((2 * (lengthMs - expectedMs)) / getToleranceMs(tracks)) ** 2);
+  // The cost grows slowly, so that one misprint does not outweigh the gaps around its track.
+  const error = (lengthMs - expectedMs) / (TYPICAL_ERROR_RATIO * getToleranceMs(tracks));
+  return PRINTED_COST_WEIGHT * Math.log(1 + error ** 2);
 }
 
 function extendAnchors(
