@@ -5,6 +5,8 @@ export default defineConfig({
   test: {
     include: ['{src,dev,test,bench}/**/*.test.ts'],
     globalSetup: 'test/global-setup.ts',
+    // Modules hold no state, and loading the whole app again for each file is slow.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

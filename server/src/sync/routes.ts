@@ -1,5 +1,6 @@
 import type { Context } from '../context.ts';
 import { defineRoute, type Route } from '../http/route.ts';
+import { schedulePeriodicTask } from '../periodic-task.ts';
 import { getCaller } from './caller.ts';
 import { createDeviceRoutes, UNLINKED_ERROR } from './device-routes.ts';
 import { deleteGroup } from './device-service.ts';
@@ -11,20 +12,12 @@ import { pageSchema, pullQuerySchema, pushRequestSchema, pushResultSchema } from
 const PUSH_BODY_LIMIT_BYTES = 5 * 1024 * 1024;
 const CLEANUP_INTERVAL_MS = 3_600_000;
 
-function scheduleCleanup(context: Context): void {
-  let timer: NodeJS.Timeout | undefined;
-  context.lifecycle.onStart(() => {
-    timer = setInterval(() => {
-      deleteExpiredRows(context).catch((error: unknown) =>
-        context.logger.warn({ err: error }, 'Expired sync codes and counters were not deleted'),
-      );
-    }, CLEANUP_INTERVAL_MS);
-  });
-  context.lifecycle.onShutdown(() => clearInterval(timer));
-}
-
 export function createSyncRoutes(context: Context): Route[] {
-  scheduleCleanup(context);
+  schedulePeriodicTask(context, {
+    name: 'sync cleanup',
+    intervalMs: CLEANUP_INTERVAL_MS,
+    run: () => deleteExpiredRows(context),
+  });
   return [
     defineRoute({
       method: 'put',

@@ -40,13 +40,14 @@ it('stores none of an interrupted sync upload', async () => {
   expect(await client.pullKeys()).toEqual([]);
 });
 
-it('keeps the earlier fingerprints when learning a side again is interrupted', async () => {
+it('keeps the learned tracks when learning a side again is interrupted', async () => {
   const client = createEnrollmentClient(server);
   const { pressingId } = await client.createAlbum();
   await client.upload(pressingId, { 1: 'red' }).expect(200);
-  const upload = client.upload(pressingId, { 1: 'green' });
+  const before = await client.list();
+  const upload = client.upload(pressingId, { 1: 'green', 2: 'blue' });
   await interruptRequest(upload, sql`select from enrollments for update`);
-  await client.recognize('red').expect(200);
+  expect(await client.list()).toEqual(before);
 });
 
 it('keeps the link code and the history when linking is interrupted', async () => {
