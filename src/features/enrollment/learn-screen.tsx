@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { LoadingState } from '@/components/ui/empty-state';
 import { StackScreen } from '@/components/ui/screen';
+import { AlbumColorsProvider } from '@/features/albums/album-colors-provider';
 import { createAlbumQuery } from '@/features/albums/album-queries';
 import { LookupErrorState } from '@/features/albums/lookup-error-state';
 import { useRuntime } from '@/runtime/runtime-context';
@@ -11,21 +12,31 @@ import { useRuntime } from '@/runtime/runtime-context';
 import { SideChooser } from './side-chooser';
 import { TypedAlbumForm } from './typed-album-form';
 
-function AlbumSides({ pressingId }: { pressingId: string }): ReactElement {
-  const { data, error, refetch } = useQuery(
-    createAlbumQuery(useRuntime().services.api, pressingId),
+function ChooseSideScreen({ pressingId }: { pressingId: string }): ReactElement {
+  const { api } = useRuntime().services;
+  const { data: album, error, refetch } = useQuery(createAlbumQuery(api, pressingId));
+  return (
+    <AlbumColorsProvider album={album}>
+      <StackScreen title="Learn this record" isTinted>
+        {album ? (
+          <SideChooser album={album} />
+        ) : error ? (
+          <LookupErrorState error={error} onRetry={() => void refetch()} />
+        ) : (
+          <LoadingState label="Loading the album" />
+        )}
+      </StackScreen>
+    </AlbumColorsProvider>
   );
-  if (data) return <SideChooser album={data} />;
-  if (error) return <LookupErrorState error={error} onRetry={() => void refetch()} />;
-  return <LoadingState label="Loading the album" />;
 }
 
 /** Chooses the side of `albumId` to learn. Without an album, the user types one in first. */
 export function LearnScreen(): ReactElement {
   const { albumId } = useLocalSearchParams<{ albumId?: string }>();
+  if (albumId) return <ChooseSideScreen pressingId={albumId} />;
   return (
-    <StackScreen title={albumId ? 'Learn this record' : 'Type in an album'}>
-      {albumId ? <AlbumSides pressingId={albumId} /> : <TypedAlbumForm />}
+    <StackScreen title="Type in an album">
+      <TypedAlbumForm />
     </StackScreen>
   );
 }

@@ -12,6 +12,7 @@ import { CONTENT_COLUMN_STYLE, ScreenScrollView, StackScreen } from '@/component
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/layout';
+import { LEARN_PICKER_HREF } from '@/features/albums/album-picker-href';
 import type { ApiSchemas } from '@/lib/api/api-types';
 import { isOfflineError } from '@/lib/api/request-data';
 import { formatCount } from '@/lib/format';
@@ -118,7 +119,7 @@ function ListError({ error, onRetry }: { error: Error; onRetry(): void }): React
 export function LearnedRecordsScreen(): ReactElement {
   const router = useRouter();
   const { data: list, error, refetch } = useLearnedRecords();
-  const openPicker = (): void => router.push('/album-picker');
+  const openPicker = (): void => router.push(LEARN_PICKER_HREF);
   const addButton = <IconButton icon="add" label="Learn a record" onPress={openPicker} />;
 
   return (
