@@ -1,12 +1,11 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { act, renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppProviders } from '@/runtime/app-providers';
 
 import { startRuntime, type RuntimeOptions } from './start-runtime';
-
-export { TEST_START_TIME } from './start-runtime';
 
 /** Advances the clock, running the timers and promises that fall due. */
 export async function advanceTime(durationMs: number) {

@@ -34,7 +34,7 @@ function sumHarmonics(cycles: number, count: number): number {
   return sum;
 }
 
-export function setLevel(samples: Float32Array, levelDb: number): Float32Array {
+function setLevel(samples: Float32Array, levelDb: number): Float32Array {
   const rms = Math.sqrt(samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length);
   const gain = 10 ** (levelDb / 20) / rms;
   return samples.map((sample) => sample * gain);
@@ -59,7 +59,7 @@ export function createNoise(seconds: number, levelDb: number): Float32Array {
 }
 
 /** Adds noise 25 dB below `samples`, as any room does, and sets the level. */
-function placeInRoom(samples: Float32Array, levelDb: number): Float32Array {
+function addRoomNoise(samples: Float32Array, levelDb: number): Float32Array {
   const noise = createNoise(samples.length / SOUND_SAMPLE_RATE, levelDb - 25);
   return setLevel(samples, levelDb).map((sample, index) => sample + noise[index]);
 }
@@ -80,7 +80,7 @@ export function createMelody(seconds: number, levelDb: number, rootHz = 220): Fl
       );
     }
   }
-  return placeInRoom(samples, levelDb);
+  return addRoomNoise(samples, levelDb);
 }
 
 /** Unpitched hits, four a second. */
@@ -91,7 +91,7 @@ export function createDrums(seconds: number, levelDb: number): Float32Array {
     const gain = index % 2 === 0 ? 1 : 0.4;
     addEvent(samples, index / 4, 0.25, (time) => gain * (random() - 0.5) * Math.exp(-14 * time));
   }
-  return placeInRoom(samples, levelDb);
+  return addRoomNoise(samples, levelDb);
 }
 
 /** Syllables of random length whose pitch glides, with pauses between them. */
@@ -108,12 +108,12 @@ export function createSpeech(seconds: number, levelDb: number): Float32Array {
     });
     start += length + 0.3 * random() ** 2;
   }
-  return placeInRoom(samples, levelDb);
+  return addRoomNoise(samples, levelDb);
 }
 
 /** The constant partials of a motor. */
 export function createHum(seconds: number, levelDb: number): Float32Array {
   const samples = createBuffer(seconds);
   addEvent(samples, 0, seconds, (time) => sumHarmonics(120 * time, 10));
-  return placeInRoom(samples, levelDb);
+  return addRoomNoise(samples, levelDb);
 }

@@ -1,5 +1,5 @@
 import { deleteAllData } from '@/features/settings/delete-all-data';
-import { createRuntime, type Runtime } from '@/runtime/create-runtime';
+import type { Runtime } from '@/runtime/create-runtime';
 import { createTestServices } from '@test/create-test-services';
 import {
   createLearningRoom,
@@ -7,6 +7,7 @@ import {
   TRACK_SECONDS,
   UNKNOWN_ALBUM,
 } from '@test/enrollment/learning-room';
+import { EXPIRED_TRIAL, startRuntime } from '@test/start-runtime';
 
 const album = UNKNOWN_ALBUM;
 const [sideA] = album.sides;
@@ -15,19 +16,14 @@ const IDLE_SECONDS = 22;
 
 let runtime: Runtime;
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 4, 20, 19, 0) }));
-afterEach(() => runtime.stop());
-
 async function startApp() {
   const services = createTestServices();
-  runtime = await createRuntime(services);
-  runtime.settings.update({ hasCompletedOnboarding: true });
+  runtime = (await startRuntime({ services })).runtime;
   const room = createLearningRoom(services);
   await room.advance(0);
 
   async function restart() {
-    runtime.stop();
-    runtime = await createRuntime(services);
+    runtime = (await startRuntime({ services })).runtime;
     await room.advance(0);
   }
   return { ...services, room, restart };
@@ -158,7 +154,7 @@ it('stops waiting for the needle when the mic is switched off', async () => {
 
 it('does not learn an album that the quota refuses', async () => {
   await startApp();
-  runtime.settings.update({ firstLaunchAt: '2020-01-01T00:00:00.000Z' });
+  runtime.settings.update(EXPIRED_TRIAL);
   ['a', 'b', 'c'].forEach((albumId) => runtime.quota.claimRecord(albumId));
   runtime.enrollment.learnSide({ album, side: sideA });
   expect(getLearning().phase).toBe('inactive');

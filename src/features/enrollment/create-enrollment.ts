@@ -41,7 +41,7 @@ export interface Enrollment {
   answerLengthQuestion(answer: LengthAnswer): void;
   dismissResult(): void;
   setOpenSheet(sheet: EnrollmentSheet | null): void;
-  deleteLocalData(): void;
+  deleteLocalData(): Promise<void>;
   stop(): void;
 }
 
@@ -133,9 +133,9 @@ export async function createEnrollment(dependencies: EnrollmentDependencies): Pr
       follower?.cancel();
       follower = null;
       drafts.remove();
-      uploads.discard(() => true);
       preferencesStore.setState(INITIAL_PREFERENCES);
       store.setState(INACTIVE);
+      return uploads.deleteLocalData();
     },
     stop() {
       follower?.cancel();

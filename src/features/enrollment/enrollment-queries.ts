@@ -1,8 +1,7 @@
 import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ApiSchemas } from '@/lib/api/api-types';
-import { requestData } from '@/lib/api/request-data';
-import { runWithTimeout } from '@/lib/api/run-with-timeout';
+import { requestWithTimeout } from '@/lib/api/request-data';
 import { useRuntime } from '@/runtime/runtime-context';
 
 export type LearnedRecord = ApiSchemas['Enrollment'];
@@ -15,9 +14,7 @@ export function useLearnedRecords(): UseQueryResult<ApiSchemas['EnrollmentList']
   return useQuery({
     queryKey: ENROLLMENT_LIST_KEY,
     queryFn: () =>
-      runWithTimeout(ENROLLMENT_TIMEOUT_MS, (signal) =>
-        requestData(api.GET('/enrollments', { signal })),
-      ),
+      requestWithTimeout(ENROLLMENT_TIMEOUT_MS, (signal) => api.GET('/enrollments', { signal })),
     // A linked device can change the list at any time.
     staleTime: 0,
   });

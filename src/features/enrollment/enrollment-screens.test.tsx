@@ -7,7 +7,7 @@ import {
   TRACK_SECONDS,
   UNKNOWN_ALBUM,
 } from '@test/enrollment/learning-room';
-import { advanceTime, renderApp } from '@test/render-app';
+import { advanceTime, pressButton, renderApp } from '@test/render-app';
 
 const LEARN_URL = '/learn?albumId=release-11';
 const LIMIT_MS = 3000 * 3_600_000;
@@ -23,11 +23,6 @@ async function renderScreen(initialUrl: string, enrollments = [buildLearnedRecor
   await renderApp({ services, initialUrl });
   await advanceTime(100);
   return { ...services, room };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
 }
 
 function fillForm() {

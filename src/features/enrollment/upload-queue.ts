@@ -2,8 +2,6 @@ import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 
-import { createRetryingWriter } from '@/features/history/retrying-writer';
-import { createScheduler } from '@/features/sync/engine/scheduler';
 import type { ApiClient } from '@/lib/api/api-client';
 import type { ApiSchemas } from '@/lib/api/api-types';
 import { ApiError, requestWithTimeout } from '@/lib/api/request-data';
@@ -16,6 +14,8 @@ import {
   type DeviceStorage,
   type StoredFormat,
 } from '@/lib/persisted-store';
+import { createRetryingWriter } from '@/lib/retrying-writer';
+import { createScheduler } from '@/lib/scheduler';
 
 import { refreshEnrollmentQueries } from './enrollment-queries';
 

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Clock } from '@/lib/clock';
 import type { DeviceStorage } from '@/lib/persisted-store';
+import { createRetryingWriter } from '@/lib/retrying-writer';
 
 import {
   playDetailsSchema,
@@ -12,7 +13,6 @@ import {
 } from './play';
 import { createPlayReplica, type PlayReplica } from './play-replica';
 import { createPendingRow, parsePlayDetails } from './play-row';
-import { createRetryingWriter } from './retrying-writer';
 import { parseSearchTerms } from './search-text';
 import type { HistoryStorage, PageKey, RowUpdate } from './storage/history-storage';
 import { updateAllRows } from './storage/update-all-rows';

@@ -1,6 +1,6 @@
 import { createTestServices } from '@test/create-test-services';
 import { buildNewPlay, createTestHistory } from '@test/history/test-history';
-import { advanceTime, renderApp } from '@test/render-app';
+import { advanceTime, pressButton, renderApp } from '@test/render-app';
 import { TEST_START_TIME } from '@test/start-runtime';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
@@ -22,11 +22,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 70 }),
 }));
 
-// Metro loads this component's source. Jest would load a build whose callbacks are not worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
 beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 async function renderHistory(services = createTestServices()) {
@@ -38,11 +33,6 @@ async function renderHistory(services = createTestServices()) {
   const app = await renderApp({ services, initialUrl: '/history', settings: { micOn: false } });
   await advanceTime(SETTLE_TIME_MS);
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(SETTLE_TIME_MS);
 }
 
 async function searchFor(text: string) {

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 
-import { createSerialQueue } from '@/features/history/storage/serial-queue';
+import { createSerialQueue } from '@/lib/serial-queue';
 
 import { configurePlayer } from './configure-player';
 import {

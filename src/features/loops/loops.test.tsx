@@ -1,16 +1,11 @@
 import { createTestServices } from '@test/create-test-services';
 import type { FakePlayer } from '@test/loops/fake-expo-video';
 import { createPickedVideo } from '@test/loops/fake-loop-media';
-import { advanceTime, renderApp } from '@test/render-app';
+import { advanceTime, pressButton, renderApp } from '@test/render-app';
 import { renderTv } from '@test/tv-display/render-tv';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_FREE_CLIP_MS } from './cut-scheduler';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
-}
 
 async function renderLibrary(fileNames: string[], services = createTestServices()) {
   services.loopMedia.pickedVideos = fileNames.map(createPickedVideo);

@@ -8,7 +8,7 @@ export async function deleteAllData(runtime: Runtime): Promise<void> {
   await runtime.enrollment.uploads.runWhilePaused(runtime.sync.deleteRemoteData);
 
   // Before the session ends, which would otherwise save the side that is being learned.
-  runtime.enrollment.deleteLocalData();
+  const enrollmentDeletion = runtime.enrollment.deleteLocalData();
   runtime.listening.endSession();
   // Deleting data must not switch the microphone back on.
   runtime.settings.update({
@@ -20,10 +20,10 @@ export async function deleteAllData(runtime: Runtime): Promise<void> {
   runtime.sync.deleteLocalData();
   runtime.services.fileSharing.deleteCopies();
   await Promise.all([
+    enrollmentDeletion,
     runtime.history.deleteLocalData(),
     runtime.loops.deleteLocalData(),
     runtime.linerNotes.deleteLocalData(),
-    runtime.enrollment.uploads.deleteLocalData(),
     removeCorruptValues(runtime.storage),
   ]);
   void runtime.queryClient.resetQueries();

@@ -1,7 +1,6 @@
 import type { ApiClient } from '@/lib/api/api-client';
 import type { ApiSchemas } from '@/lib/api/api-types';
-import { requestData } from '@/lib/api/request-data';
-import { runWithTimeout } from '@/lib/api/run-with-timeout';
+import { requestWithTimeout } from '@/lib/api/request-data';
 
 // Long enough for a full page on a slow connection, and for the merge of two large groups.
 const TIMEOUT_MS = 60_000;
@@ -25,31 +24,34 @@ export interface SyncApi {
   redeemCode(code: string, device: DeviceProfile): Promise<void>;
 }
 
-function sendRequest<Data>(
-  request: (signal: AbortSignal) => Parameters<typeof requestData<Data>>[0],
-): Promise<Data> {
-  return runWithTimeout(TIMEOUT_MS, (signal) => requestData(request(signal)));
-}
-
 export function createSyncApi(api: ApiClient): SyncApi {
   return {
     pullRecords: (cursor) =>
-      sendRequest((signal) =>
+      requestWithTimeout(TIMEOUT_MS, (signal) =>
         api.GET('/sync', { params: { query: { since: cursor ?? undefined } }, signal }),
       ),
     pushRecords: (records, sentAt) =>
-      sendRequest((signal) => api.PUT('/sync', { body: { records, sentAt }, signal })),
-    deleteGroup: () => sendRequest((signal) => api.DELETE('/sync', { signal })),
+      requestWithTimeout(TIMEOUT_MS, (signal) =>
+        api.PUT('/sync', { body: { records, sentAt }, signal }),
+      ),
+    deleteGroup: () => requestWithTimeout(TIMEOUT_MS, (signal) => api.DELETE('/sync', { signal })),
     registerDevice: (body) =>
-      sendRequest((signal) => api.PUT('/sync/devices/current', { body, signal })),
-    listDevices: () => sendRequest((signal) => api.GET('/sync/devices', { signal })),
+      requestWithTimeout(TIMEOUT_MS, (signal) =>
+        api.PUT('/sync/devices/current', { body, signal }),
+      ),
+    listDevices: () =>
+      requestWithTimeout(TIMEOUT_MS, (signal) => api.GET('/sync/devices', { signal })),
     unlinkDevice: (id) =>
-      sendRequest((signal) =>
+      requestWithTimeout(TIMEOUT_MS, (signal) =>
         api.DELETE('/sync/devices/{id}', { params: { path: { id } }, signal }),
       ),
-    createLinkCode: () => sendRequest((signal) => api.POST('/sync/link-codes', { signal })),
-    createRecoveryCode: () => sendRequest((signal) => api.POST('/sync/recovery-codes', { signal })),
+    createLinkCode: () =>
+      requestWithTimeout(TIMEOUT_MS, (signal) => api.POST('/sync/link-codes', { signal })),
+    createRecoveryCode: () =>
+      requestWithTimeout(TIMEOUT_MS, (signal) => api.POST('/sync/recovery-codes', { signal })),
     redeemCode: (code, device) =>
-      sendRequest((signal) => api.POST('/sync/redemptions', { body: { code, device }, signal })),
+      requestWithTimeout(TIMEOUT_MS, (signal) =>
+        api.POST('/sync/redemptions', { body: { code, device }, signal }),
+      ),
   };
 }

@@ -1,6 +1,6 @@
 import { createTestServices } from '@test/create-test-services';
 import { buildAlbum } from '@test/factories';
-import { advanceTime, renderApp } from '@test/render-app';
+import { advanceTime, pressButton, renderApp } from '@test/render-app';
 import { renderTv, TV_SIZE } from '@test/tv-display/render-tv';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
@@ -8,11 +8,6 @@ import { useState } from 'react';
 import type { ListeningMode } from '@/features/settings/settings-schema';
 
 const album = buildAlbum();
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
 
 async function renderConnectedApp(initialUrl?: string) {
   const services = createTestServices();

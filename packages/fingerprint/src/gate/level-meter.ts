@@ -12,7 +12,7 @@ export function convertDbToPower(levelDb: number): number {
   return 10 ** (levelDb / 10);
 }
 
-export function convertPowerToDb(power: number): number {
+function convertPowerToDb(power: number): number {
   return power > 0 ? Math.max(MIN_LEVEL_DB, 10 * Math.log10(power)) : MIN_LEVEL_DB;
 }
 

@@ -1,5 +1,7 @@
 import { deleteDB, openDB } from 'idb';
 
+import { createSerialQueue } from '@/lib/serial-queue';
+
 import {
   applyRowUpdate,
   type HistoryStorage,
@@ -15,7 +17,6 @@ import {
   type QueueKey,
 } from './indexed-db-schema';
 import { searchRowIndex, updateRowIndex, type IndexedRow } from './row-index';
-import { createSerialQueue } from './serial-queue';
 
 async function readPage(db: HistoryDatabase, { after, limit }: RowQuery): Promise<LiveRow[]> {
   const range = after && IDBKeyRange.upperBound([after.playedAt, after.id], true);

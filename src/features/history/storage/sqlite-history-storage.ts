@@ -1,5 +1,6 @@
+import { createSerialQueue } from '@/lib/serial-queue';
+
 import { applyRowUpdate, type HistoryStorage, type LiveRow, type PlayRow } from './history-storage';
-import { createSerialQueue } from './serial-queue';
 
 type SqlValue = string | number | null;
 

@@ -1,8 +1,6 @@
 import { createTestServices } from '@test/create-test-services';
-import { advanceTime, renderApp } from '@test/render-app';
+import { advanceTime, pressButton, renderApp } from '@test/render-app';
 import { fireEvent, screen } from 'expo-router/testing-library';
-
-const SETTLE_TIME_MS = 500;
 
 async function renderDevices() {
   const services = createTestServices();
@@ -24,11 +22,6 @@ async function renderDevices() {
     settings: { micOn: false },
   });
   return { runtime, server };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(SETTLE_TIME_MS);
 }
 
 async function submitLinkCode(code: string) {

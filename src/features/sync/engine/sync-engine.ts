@@ -1,7 +1,8 @@
 import type { StoreApi } from 'zustand';
 
+import { createScheduler, type Scheduler } from '@/lib/scheduler';
+
 import { classifyError, type SyncState } from '../sync-state';
-import { createScheduler, type Scheduler } from './scheduler';
 import { downloadChanges, uploadChanges, type Transfer } from './transfer';
 
 const UPLOAD_DEBOUNCE_MS = 1000;

@@ -1,4 +1,4 @@
-import { createSerialQueue } from './storage/serial-queue';
+import { createSerialQueue } from './serial-queue';
 
 const RETRY_DELAY_MS = 30_000;
 
