@@ -42,19 +42,24 @@ function freezeRuntime(runtime: Runtime): () => Promise<void> {
     enrollment.store,
     sync.store,
     linerNotes.remoteStore,
+    runtime.tvDisplay.store,
   ].map((store: { getState(): object; setState(state: object): void }) => {
     const state = store.getState();
     return () => store.setState(state);
   });
   const billing = { ...runtime.services.billing };
-  const historyStorage = { ...runtime.services.historyStorage };
+  const history = { ...runtime.history };
 
   return async () => {
     restorers.forEach((restore) => restore());
     Object.assign(runtime.services.billing, billing);
-    Object.assign(runtime.services.historyStorage, historyStorage);
+    Object.assign(runtime.history, history);
     runtime.toasts.dismiss();
-    await Promise.all([runtime.history.deleteLocalData(), linerNotes.cache.clear()]);
+    await Promise.all([
+      runtime.history.deleteLocalData(),
+      runtime.loops.deleteLocalData(),
+      linerNotes.cache.clear(),
+    ]);
     runtime.queryClient.removeQueries({ type: 'inactive' });
   };
 }

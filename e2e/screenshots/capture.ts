@@ -19,9 +19,10 @@ for (const group of SCENE_GROUPS) {
   if ([sizeNames, schemes, scenes].some((list) => list.length === 0)) continue;
 
   test(group.name, async ({ launchApp }) => {
-    // Reduced motion skips transitions, so a screenshot never catches one halfway.
     const page = await launchApp({
+      // Reduced motion skips transitions, so a screenshot never catches one halfway.
       contextOptions: { reducedMotion: 'reduce' },
+      // With E2E_APP_URL on a bundler, an edit would otherwise reload the page.
       prepare: (page) => page.routeWebSocket(/\/(hot|message)/, () => {}),
     });
     const app = await connectAppDriver(page);

@@ -19,6 +19,8 @@ export const RELEASE_IDS = {
   longNames: 2_000_002_006,
 };
 
+export const NO_SONG = { song: null, side: null, track: null, progress: null };
+
 export type AlbumName = keyof typeof RELEASE_IDS;
 
 export const getPressingId = (name: AlbumName) => `release-${RELEASE_IDS[name]}`;

@@ -65,7 +65,7 @@ const navigateToNotes = (app: AppDriver, name: AlbumName) =>
 
 async function openNotes(app: AppDriver, name: AlbumName) {
   await navigateToNotes(app, name);
-  await app.waitForText(/^Songs$/);
+  await app.page.getByRole('heading', { name: 'Songs' }).waitFor();
 }
 
 async function failNotes(app: AppDriver, response: StubbedResponse) {

@@ -1,10 +1,16 @@
 import type { EnrollmentSheet } from '../../../src/features/enrollment/learning-state';
 import type { AppDriver } from '../app-driver';
-import { getPressingId, loadAlbum, playAlbum, setNowPlaying, type AlbumName } from '../states';
+import {
+  getPressingId,
+  loadAlbum,
+  NO_SONG,
+  playAlbum,
+  setNowPlaying,
+  type AlbumName,
+} from '../states';
 import type { SceneGroup } from './scene-group';
 
 const HOUR_MS = 3_600_000;
-const NO_SONG = { song: null, side: null, track: null, progress: null };
 
 async function showLearning(app: AppDriver, phaseFields: object, openSheet?: EnrollmentSheet) {
   const album = await playAlbum(app, 'unindexed');
@@ -28,6 +34,15 @@ async function buildLearnedRecord(app: AppDriver, name: AlbumName) {
       learnedTrackCount: index === 0 ? tracks.length : index % 2,
     })),
   };
+}
+
+async function openLearnedRecords(app: AppDriver) {
+  const names: AlbumName[] = ['unindexed', 'tripleLp', 'longNames', 'noArt'];
+  const enrollments = await Promise.all(names.map((name) => buildLearnedRecord(app, name)));
+  const list = { enrollments, usedMs: 3 * HOUR_MS, limitMs: 1500 * HOUR_MS };
+  await app.stubRequests(/^\/enrollments$/, list);
+  await app.navigate('/learned-records');
+  await app.waitForText('4 records');
 }
 
 export const ENROLLMENT_SCENES: SceneGroup = {
@@ -58,13 +73,10 @@ export const ENROLLMENT_SCENES: SceneGroup = {
       await showLearning(app, { phase: 'finished', learnedTrackCount: 2, uploadId: null });
       await setNowPlaying(app, { status: 'sideEnded' });
     },
-    async records(app) {
-      const names: AlbumName[] = ['unindexed', 'tripleLp', 'longNames', 'noArt'];
-      const enrollments = await Promise.all(names.map((name) => buildLearnedRecord(app, name)));
-      const list = { enrollments, usedMs: 3 * HOUR_MS, limitMs: 1500 * HOUR_MS };
-      await app.stubRequests(/^\/enrollments$/, list);
-      await app.navigate('/learned-records');
-      await app.waitForText('4 records');
+    records: openLearnedRecords,
+    async 'delete-record'(app) {
+      await openLearnedRecords(app);
+      await app.press('Delete White Label');
     },
     async 'records-empty'(app) {
       await app.navigate('/learned-records');

@@ -25,6 +25,19 @@ export const HISTORY_SCENES: SceneGroup = {
       await playAlbum(app);
       await openHistory(app);
     },
+    async loading(app) {
+      await app.runtime.evaluate(({ history }) => {
+        history.listPlays = () => new Promise(() => {});
+      });
+      await app.navigate('/history');
+    },
+    async failed(app) {
+      await app.runtime.evaluate(({ history }) => {
+        history.listPlays = () => Promise.reject(new Error('Stubbed failure.'));
+      });
+      await app.navigate('/history');
+      await app.waitForText('Try again');
+    },
     editing: startEditing,
     async 'clear-all'(app) {
       await startEditing(app);

@@ -1,9 +1,7 @@
 import type { MicrophoneAccess } from '../../../src/features/listening/listening';
 import type { AppDriver } from '../app-driver';
-import { endSide, expireTrial, playAlbum, setNowPlaying } from '../states';
+import { endSide, expireTrial, NO_SONG, playAlbum, setNowPlaying } from '../states';
 import type { SceneGroup } from './scene-group';
-
-const NO_SONG = { song: null, side: null, track: null, progress: null };
 
 const setMicrophoneAccess = (app: AppDriver, access: MicrophoneAccess) =>
   app.runtime.evaluate(

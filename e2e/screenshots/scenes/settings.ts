@@ -46,7 +46,9 @@ export const SETTINGS_SCENES: SceneGroup = {
       await app.navigate('/settings');
     },
     async 'subscribed-and-synced'(app) {
-      await app.runtime.evaluate(({ subscription }) => subscription.purchase('yearly'));
+      await app.runtime.evaluate(({ subscription }) =>
+        subscription.store.setState({ active: true, plan: 'yearly', expiresAt: null }),
+      );
       await app.updateSettings({ syncOn: true });
       await app.navigate('/settings');
       await app.waitForText(/Last synced/);

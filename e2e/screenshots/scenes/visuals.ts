@@ -14,25 +14,33 @@ async function openVisualizerRoute(app: AppDriver, route: string) {
   await app.page.waitForTimeout(FIRST_FRAMES_MS);
 }
 
+async function addLoop(app: AppDriver) {
+  await app.navigate('/visualizer');
+  await app.scrollToText('Add videos');
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.press('Add videos');
+  await (await chooser).setFiles(VIDEO_PATH);
+  await app.waitForText('sunset');
+  await app.scrollToText('Add videos');
+}
+
 export const VISUALIZER_SCENES: SceneGroup = {
   name: 'visualizer',
   scenes: {
     async styles(app) {
       await playAlbum(app);
       await openVisualizerRoute(app, '/visualizer');
+      await app.page.getByRole('radio').locator('img').first().waitFor();
+      await app.page.waitForTimeout(FIRST_FRAMES_MS);
     },
     async 'full-screen'(app) {
       await playAlbum(app, 'ambient');
       await openVisualizerRoute(app, '/visualizer-full-screen');
     },
-    async loops(app) {
-      await app.navigate('/visualizer');
-      await app.scrollToText('Add videos');
-      const chooser = app.page.waitForEvent('filechooser');
-      await app.press('Add videos');
-      await (await chooser).setFiles(VIDEO_PATH);
-      await app.waitForText('sunset');
-      await app.scrollToText('Add videos');
+    loops: addLoop,
+    async 'edit-loop'(app) {
+      await addLoop(app);
+      await app.press(/sunset/);
     },
   },
 };

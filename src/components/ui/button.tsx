@@ -43,7 +43,7 @@ export function Button({
       style={[styles.button, fill && { backgroundColor: colors[fill] }]}
     >
       {isLoading ? (
-        <ActivityIndicator color={colors[tone]} />
+        <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}

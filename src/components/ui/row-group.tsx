@@ -1,10 +1,10 @@
 import { YStack } from '@tamagui/stacks';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { SPACE } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
 
 import { Card } from './card';
-import { Separator } from './separator';
 import { Text } from './text';
 
 interface RowGroupProps {
@@ -15,6 +15,7 @@ interface RowGroupProps {
 
 /** A card of rows with inset separators. */
 export function RowGroup({ title, footer, children }: RowGroupProps): ReactElement {
+  const colors = useColors();
   return (
     <YStack gap="$sm">
       {title !== undefined && (
@@ -27,7 +28,13 @@ export function RowGroup({ title, footer, children }: RowGroupProps): ReactEleme
       <Card padding={0} overflow="hidden">
         {Children.toArray(children).map((row, index) => (
           <Fragment key={(row as ReactElement).key}>
-            {index > 0 && <Separator inset={SPACE.md} />}
+            {index > 0 && (
+              <YStack
+                height={StyleSheet.hairlineWidth}
+                marginLeft="$md"
+                backgroundColor={colors.border}
+              />
+            )}
             {row}
           </Fragment>
         ))}

@@ -91,6 +91,8 @@ export function TabScreen({ title, actions, children }: ScreenProps): ReactEleme
       <Text
         variant="largeTitle"
         role="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >

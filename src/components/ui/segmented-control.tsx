@@ -47,11 +47,11 @@ export function SegmentedControl<Value extends string | number>({
         >
           <Text
             variant="row"
-            tone={option.value === value ? 'text' : 'secondaryText'}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             numberOfLines={1}
             adjustsFontSizeToFit
             isCentered
+            style={option.value !== value && styles.unselectedLabel}
           >
             {option.label}
           </Text>
@@ -63,6 +63,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: SPACE.xxs, borderRadius: RADIUS.xl },
+  unselectedLabel: { fontWeight: '400' },
   segment: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,

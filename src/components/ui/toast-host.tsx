@@ -16,11 +16,12 @@ const DURATION_PER_CHARACTER_MS = 60;
 const ACTION_DURATION_MS = 6000;
 
 export function ToastHost(): ReactElement | null {
-  const { modalQueue, toasts } = useRuntime();
+  const { listening, modalQueue, toasts } = useRuntime();
   // A sheet is drawn above every toast, so the toast waits for it to close.
   const isCovered = useStore(modalQueue.store, (state) => state.presentedId !== null);
   const toast = useStore(toasts.store, (state) => (isCovered ? null : state.toast));
-  const bottom = useDockInset();
+  const hasMiniPlayer = useStore(listening.nowPlayingStore, ({ song }) => song !== null);
+  const bottom = useDockInset({ hasMiniPlayer });
 
   useEffect(() => {
     if (toast === null) return;

@@ -71,7 +71,7 @@ export function AlbumRow({ album, isCurrent, isLoading, onPress }: AlbumRowProps
           </Text>
         ))}
       </YStack>
-      {isLoading && <ActivityIndicator color={colors.accent} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors.accent} />}
       {isCurrent && <Icon name="checkmark-circle" size={ICON_SIZE.lg} tone="accent" />}
     </Touchable>
   );

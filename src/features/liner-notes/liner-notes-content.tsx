@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ExternalLink } from '@/components/ui/external-link';
@@ -33,6 +33,8 @@ export function LinerNotesContent({
   onAnchorRef,
 }: LinerNotesContentProps): ReactElement {
   const scale = useScale();
+  // The sections below the credits follow in a background render, unless the notes open at a track.
+  const isComplete = useDeferredValue(true, highlightedPosition !== undefined);
   const gap = SPACE.ms * scale;
 
   const renderAnchor = (anchor: NotesAnchor, content: ReactNode): ReactElement => (
@@ -61,27 +63,30 @@ export function LinerNotesContent({
       {header ?? <AlbumHeader {...notes} details={describeAlbum(notes)} />}
       {notes.credits.length > 0 &&
         renderSection('Credits', <CreditCards credits={notes.credits} />)}
-      {notes.albumStory !== null &&
+      {isComplete &&
+        notes.albumStory !== null &&
         renderSection(
           'Story',
           <NotesCard>
             <Story text={notes.albumStory} source={notes.albumStorySource} />
           </NotesCard>,
         )}
-      {renderSection(
-        'Songs',
-        notes.tracks.map((track) =>
-          renderAnchor(
-            track.position,
-            <TrackCard
-              notes={notes}
-              track={track}
-              isHighlighted={track.position === highlightedPosition}
-            />,
+      {isComplete &&
+        renderSection(
+          'Songs',
+          notes.tracks.map((track) =>
+            renderAnchor(
+              track.position,
+              <TrackCard
+                notes={notes}
+                track={track}
+                isHighlighted={track.position === highlightedPosition}
+              />,
+            ),
           ),
-        ),
-      )}
-      {notes.pressing !== null &&
+        )}
+      {isComplete &&
+        notes.pressing !== null &&
         renderSection('Pressing', <PressingCards pressing={notes.pressing} />)}
       {notes.attributions
         .filter(({ source }) => source === 'discogs')

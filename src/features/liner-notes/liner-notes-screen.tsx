@@ -6,6 +6,7 @@ import { EmptyState, LoadingState } from '@/components/ui/empty-state';
 import { ScreenScrollView, StackScreen } from '@/components/ui/screen';
 import { AlbumColorsProvider } from '@/features/albums/album-colors-provider';
 import { AlbumHero } from '@/features/albums/album-hero';
+import { useTvDisplay } from '@/features/tv-display/use-tv-display';
 import { useHasTwoColumns } from '@/hooks/use-has-two-columns';
 import { useRuntime } from '@/runtime/runtime-context';
 
@@ -54,6 +55,7 @@ export function LinerNotesScreen(): ReactElement {
   const { albumId } = params;
   const sourceId = Number(params.sourceId) || null;
   const result = useLinerNotes({ albumId, sourceId });
+  const isOnTv = useTvDisplay((state) => state.isPresenting);
   const hasTwoColumns = useHasTwoColumns();
   const { remoteStore } = useRuntime().linerNotes;
 
@@ -66,7 +68,11 @@ export function LinerNotesScreen(): ReactElement {
   const hero = notes && <AlbumHero {...notes} details={describeAlbum(notes)} />;
   return (
     <AlbumColorsProvider album={notes}>
-      <StackScreen title="Liner Notes" aside={hasTwoColumns && hero} isTinted>
+      <StackScreen
+        title={isOnTv ? 'Liner Notes · On TV' : 'Liner Notes'}
+        aside={hasTwoColumns && hero}
+        isTinted
+      >
         {result.status === 'loaded' ? (
           <NotesReader
             notes={result.notes}

@@ -10,7 +10,7 @@ import {
   type StoredFormat,
 } from '@/lib/persisted-store';
 
-/** At up to three bytes a character, this stays within half of AsyncStorage's 6 MB on Android. */
+/** At up to three bytes a character, this bounds the cache at about 3 MB. */
 export const MAX_CACHED_CHARACTER_COUNT = 1_000_000;
 const ENTRY_KEY_PREFIX = 'liner-notes.';
 

@@ -1,9 +1,7 @@
-import { YStack } from '@tamagui/stacks';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Separator } from '@/components/ui/separator';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
@@ -54,27 +52,31 @@ export function DefinitionList({ entries, emphasis }: DefinitionListProps): Reac
   const isStacked = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE && scale === 1;
   const [termText, descriptionText] =
     emphasis === 'term' ? [BOLD_TEXT, PLAIN_TEXT] : [PLAIN_TEXT, BOLD_TEXT];
+  const separatedStyle = {
+    marginTop: SPACE.sm * scale,
+    paddingTop: SPACE.sm * scale,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: useColors().border,
+  };
+  const rowStyle = !isStacked && [styles.row, { gap: SPACE.md * scale }];
   return (
-    <YStack gap={SPACE.sm * scale}>
+    <View>
       {entries.map(({ term, description }, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Separator />}
-          <View accessible style={!isStacked && [styles.row, { gap: SPACE.md * scale }]}>
-            <Text {...termText} style={!isStacked && styles.term}>
-              {term}
-            </Text>
-            <Text {...descriptionText} selectable style={!isStacked && styles.description}>
-              {description}
-            </Text>
-          </View>
-        </Fragment>
+        <View key={index} accessible style={[rowStyle, index > 0 && separatedStyle]}>
+          <Text {...termText} style={!isStacked && styles.term}>
+            {term}
+          </Text>
+          <Text {...descriptionText} selectable style={!isStacked && styles.description}>
+            {description}
+          </Text>
+        </View>
       ))}
-    </YStack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline' },
-  term: { maxWidth: '60%' },
+  term: { maxWidth: '65%' },
   description: { flex: 1, textAlign: 'right' },
 });

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/error-text';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -34,11 +35,7 @@ export function EditLoopSheet({ loop, onClose }: { loop: Loop; onClose(): void }
         <Text tone="secondaryText">
           This removes Gatefold’s copy. Your original video stays where it is.
         </Text>
-        {deletion.isError && (
-          <Text tone="danger" role="alert">
-            The loop couldn’t be deleted. Try again.
-          </Text>
-        )}
+        {deletion.isError && <ErrorText message="The loop couldn’t be deleted. Try again." />}
         <YStack gap="$sm">
           <Button
             label="Delete"

@@ -73,7 +73,7 @@ export function LoopLibrary(): ReactElement {
         <Notice
           icon="alert-circle-outline"
           title="Your choice couldn’t be opened"
-          message="Choose a video file, and check that Gatefold may use your photo library."
+          message="Choose a video file, and check that this device has room for a copy."
           isError
         />
       )}

@@ -14,8 +14,9 @@ import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { playSelectionHaptic } from '@/lib/haptics';
 
 import { TabBar, TABS } from './tab-bar';
+import { TabScene } from './tab-scene';
 
-const MAX_BAR_WIDTH = 400;
+const MAX_BAR_WIDTH = 380;
 const NOW_PLAYING_INDEX = 0;
 
 interface DockProps {
@@ -55,6 +56,7 @@ export function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={({ state, navigation }) => (
         <Dock
           selectedIndex={state.index}

@@ -63,7 +63,7 @@ export function WaitingView(): ReactElement {
   const isReplacedByBanner =
     useLearning().phase !== 'inactive' && ['idle', 'listening'].includes(nowPlaying.status);
   return (
-    <YStack width="100%" maxWidth={MAX_WIDTH} alignSelf="center" gap="$md">
+    <YStack width="100%" maxWidth={MAX_WIDTH} alignSelf="center" gap="$md" paddingTop="$xs">
       {hasAccess && !isReplacedByBanner && (
         <>
           <YStack maxWidth={MAX_TEXT_WIDTH} alignSelf="center" gap="$xs">

@@ -45,7 +45,7 @@ function StyleTile({
       onPress={onSelect}
       style={styles.tile}
     >
-      <View style={[styles.ring, isSelected && { borderColor: colors.accent }]}>
+      <View aria-hidden style={[styles.ring, isSelected && { borderColor: colors.accent }]}>
         <View style={[styles.preview, { backgroundColor: colors.inset }]}>
           {isLoading && <ActivityIndicator color={colors.secondaryText} />}
           {previewUri !== undefined && (
