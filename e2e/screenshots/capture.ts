@@ -38,7 +38,10 @@ for (const group of SCENE_GROUPS) {
             await page.emulateMedia({ colorScheme: scheme });
             await app.waitUntilRendered();
             const fileName = `${name}.${sizeName}.${scheme}.png`;
-            await page.screenshot({ path: path.join(options.outputDirectory, fileName) });
+            await page.screenshot({
+              path: path.join(options.outputDirectory, fileName),
+              animations: 'disabled',
+            });
           }
         }
       });

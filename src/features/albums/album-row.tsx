@@ -10,8 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { ICON_SIZE, RADIUS, SPACE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import type { AlbumSummary } from '@/lib/api/api-types';
-import { requestData } from '@/lib/api/request-data';
-import { runWithTimeout } from '@/lib/api/run-with-timeout';
+import { requestWithTimeout } from '@/lib/api/request-data';
 import { formatCount, joinDetails } from '@/lib/format';
 import { useRuntime } from '@/runtime/runtime-context';
 
@@ -26,11 +25,9 @@ function useTrackCount({ id, trackCount }: AlbumSummary): number | undefined {
     queryKey: ['track-count', id],
     enabled: trackCount === null,
     queryFn: ({ signal: querySignal }) =>
-      runWithTimeout(LOOKUP_TIMEOUT_MS, (timeoutSignal) => {
+      requestWithTimeout(LOOKUP_TIMEOUT_MS, (timeoutSignal) => {
         const signal = AbortSignal.any([querySignal, timeoutSignal]);
-        return requestData(
-          api.GET('/albums/{id}/track-count', { params: { path: { id } }, signal }),
-        );
+        return api.GET('/albums/{id}/track-count', { params: { path: { id } }, signal });
       }),
   });
   return trackCount ?? countQuery.data?.trackCount;

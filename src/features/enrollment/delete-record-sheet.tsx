@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { ApiError, isOfflineError, requestData } from '@/lib/api/request-data';
-import { runWithTimeout } from '@/lib/api/run-with-timeout';
+import { ApiError, isOfflineError, requestWithTimeout } from '@/lib/api/request-data';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import {
@@ -30,8 +29,8 @@ export function DeleteRecordSheet({
 
   async function deleteRecord(): Promise<void> {
     const params = { path: { id: record.id } };
-    await runWithTimeout(ENROLLMENT_TIMEOUT_MS, (signal) =>
-      requestData(services.api.DELETE('/enrollments/{id}', { params, signal })),
+    await requestWithTimeout(ENROLLMENT_TIMEOUT_MS, (signal) =>
+      services.api.DELETE('/enrollments/{id}', { params, signal }),
     ).catch((error: unknown) => {
       const wasDeletedElsewhere = error instanceof ApiError && error.status === 404;
       if (!wasDeletedElsewhere) throw error;

@@ -12,8 +12,7 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/layout';
 import type { ApiSchemas } from '@/lib/api/api-types';
-import { ApiError, isOfflineError, requestData } from '@/lib/api/request-data';
-import { runWithTimeout } from '@/lib/api/run-with-timeout';
+import { ApiError, isOfflineError, requestWithTimeout } from '@/lib/api/request-data';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import { ActionFooter } from './action-footer';
@@ -50,8 +49,8 @@ export function TypedAlbumForm(): ReactElement {
 
   const creation = useMutation({
     mutationFn: (body: ApiSchemas['TypedAlbum']) =>
-      runWithTimeout(ENROLLMENT_TIMEOUT_MS, (signal) =>
-        requestData(services.api.POST('/enrollments/albums', { body, signal })),
+      requestWithTimeout(ENROLLMENT_TIMEOUT_MS, (signal) =>
+        services.api.POST('/enrollments/albums', { body, signal }),
       ),
     onSuccess({ pressingId }) {
       router.setParams({ albumId: pressingId });
