@@ -1,5 +1,6 @@
 import { parseDiscogsId } from '../albums/resolve-album.ts';
 import type { Album } from '../albums/schemas.ts';
+import { getSideLabel } from '../albums/tracklist/position.ts';
 import { getArtworkIdFromPath } from '../artwork/repository.ts';
 import type { NewEnrollment } from './repository.ts';
 import type { TypedAlbum } from './schemas.ts';
@@ -34,7 +35,7 @@ export function describePressing(album: Album, pressingId: string): NewEnrollmen
 
 export function describeTypedAlbum({ sides, ...album }: TypedAlbum): NewEnrollment {
   const tracks = sides.flatMap((side, sideIndex) => {
-    const sideLabel = String.fromCharCode('A'.charCodeAt(0) + sideIndex);
+    const sideLabel = getSideLabel(sideIndex);
     return side.tracks.map(({ title, durationMs }, trackIndex) => ({
       sideLabel,
       positionLabel: `${sideLabel}${trackIndex + 1}`,

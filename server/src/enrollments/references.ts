@@ -1,3 +1,4 @@
+import { sumDurations } from '../albums/tracklist/duration.ts';
 import {
   decodeBase64,
   decodeReference,
@@ -11,10 +12,6 @@ export interface LearnedTrack {
   position: number;
   reference: Uint8Array;
   durationMs: number;
-}
-
-export function sumDurationsMs(tracks: { durationMs: number }[]): number {
-  return tracks.reduce((sum, { durationMs }) => sum + durationMs, 0);
 }
 
 function parseTrack({ position, reference: text }: SideUpload['tracks'][number]): LearnedTrack {
@@ -32,7 +29,7 @@ function parseTrack({ position, reference: text }: SideUpload['tracks'][number])
 /** Decodes the uploaded references. Throws 400 for a malformed one or an impossibly long side. */
 export function parseTracks(upload: SideUpload): LearnedTrack[] {
   const tracks = upload.tracks.map(parseTrack);
-  const durationMs = sumDurationsMs(tracks);
+  const durationMs = sumDurations(tracks);
   if (durationMs > MAX_SIDE_DURATION_MS) {
     const message = `The tracks last ${durationMs} ms, the limit is ${MAX_SIDE_DURATION_MS}.`;
     throw new HttpError(400, 'side_too_long', message);

@@ -1,4 +1,5 @@
 import { getAlbum } from '../albums/service.ts';
+import { sumDurations } from '../albums/tracklist/duration.ts';
 import { getArtworkPath } from '../artwork/repository.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../db/database.ts';
@@ -12,7 +13,7 @@ import {
   requireRoomForRecordings,
 } from './limits.ts';
 import { describePressing, describeTypedAlbum } from './new-enrollment.ts';
-import { parseTracks, sumDurationsMs, type LearnedTrack } from './references.ts';
+import { parseTracks, type LearnedTrack } from './references.ts';
 import {
   getRecordingIds,
   insertEnrollment,
@@ -41,7 +42,7 @@ function formatEnrollment(enrollment: StoredEnrollment): Enrollment {
       const learnedTrackCount = sideTracks.filter(isLearned).length;
       return { label, trackCount: sideTracks.length, learnedTrackCount };
     }),
-    learnedDurationMs: sumDurationsMs(tracks.filter(isLearned)),
+    learnedDurationMs: sumDurations(tracks.filter(isLearned)),
     updatedAt: enrollment.updatedAt.toISOString(),
   };
 }
@@ -86,7 +87,7 @@ async function replaceTracks(
   const replacedTracks = tracks
     .map(({ position }) => findTrack(enrollment, position))
     .filter(isLearned);
-  const addedMs = sumDurationsMs(tracks) - sumDurationsMs(replacedTracks);
+  const addedMs = sumDurations(tracks) - sumDurations(replacedTracks);
   await requireRoomForRecordings(context, trx, ownerId, addedMs);
 
   for (const { position, reference, durationMs } of tracks) {
@@ -113,7 +114,7 @@ export async function saveSide(
     priority: 'playing',
   });
   const pressingId = album.sourceId === null ? album.id : `release-${album.sourceId}`;
-  await consumeAddressAllowance(context, caller, sumDurationsMs(tracks));
+  await consumeAddressAllowance(context, caller, sumDurations(tracks));
 
   return db.transaction().execute(async (trx) => {
     const ownerId = await lockOwnerId(trx, caller.installHash);
