@@ -45,6 +45,7 @@ const EXCERPT_LENGTH_RATIO = 1.06;
 
 interface SegmentCandidate extends Candidate {
   segmentId: number;
+  isEnrolled: boolean;
 }
 
 function sumFrameCounts(segments: Segment[]): number {
@@ -81,7 +82,11 @@ async function findSegmentCandidates(
     const hits = collectHits(probesByKey, postings, segment.frame_count);
     await setImmediate();
     for (const candidate of findCandidates(query, hits, candidateCount))
-      candidates.push({ ...candidate, segmentId: segment.id });
+      candidates.push({
+        ...candidate,
+        segmentId: segment.id,
+        isEnrolled: segment.owner_id !== null,
+      });
   }
   return selectBestCandidates(candidates, candidateCount);
 }
@@ -101,12 +106,18 @@ async function verifyCandidates(
       endPosition: centerPosition + radius,
     })),
   );
-  return candidates.flatMap(({ centerPosition, pitchShift }, index) => {
+  return candidates.flatMap(({ centerPosition, pitchShift, isEnrolled }, index) => {
     const excerpt = excerpts[index];
     if (!excerpt) return [];
     const placement = { centerPosition: centerPosition - excerpt.startPosition, pitchShift };
     return (
-      verifyPlacement(query, excerpt.recordingId, decodeChunks(excerpt.chunks), placement) ?? []
+      verifyPlacement(
+        query,
+        excerpt.recordingId,
+        decodeChunks(excerpt.chunks),
+        placement,
+        isEnrolled,
+      ) ?? []
     );
   });
 }

@@ -8,6 +8,8 @@ import type { Placement } from './voting.ts';
 const MIN_PAIR_COUNT = 16;
 const MIN_LOG_ODDS = 1.5;
 const CERTAIN_LOG_ODDS = 8;
+/** An enrolled reference passed through a room too, so a true match pairs fewer of its peaks. */
+const ENROLLED_LOG_ODDS_BONUS = 4.5;
 /** A recording that pairs this share of the best one's weight holds the same audio. */
 const DUPLICATE_WEIGHT_RATIO = 0.85;
 
@@ -47,11 +49,12 @@ export function verifyPlacement(
   recordingId: number,
   referencePeaks: Peak[],
   placement: Placement,
+  isEnrolled = false,
 ): VerifiedMatch | null {
   const alignment = alignQuery(query, referencePeaks, placement);
   if (alignment.pairs.length < MIN_PAIR_COUNT) return null;
   const evidence = measureEvidence(query, alignment);
-  const logOdds = computeMatchLogOdds(evidence);
+  const logOdds = computeMatchLogOdds(evidence) + (isEnrolled ? ENROLLED_LOG_ODDS_BONUS : 0);
   if (logOdds < MIN_LOG_ODDS) return null;
 
   const speedRatio = convertPitchShiftToSpeedRatio(alignment.pitchShift);
