@@ -9,6 +9,8 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// jest-expo's mock of the native module lacks the Android method.
+jest.mock('expo-haptics');
 jest.mock('expo-video', () => jest.requireActual('./loops/fake-expo-video'));
 // Metro loads this component's source. Jest would load a build whose callbacks are not worklets.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
