@@ -32,7 +32,7 @@ const QUICK_PASS = {
 const FULL_PASS = {
   peaksPerBlock: 70,
   probeCount: 15_000,
-  maxPostingCount: 1_000_000,
+  maxPostingCount: 500_000,
   candidateCount: 40,
 };
 /** About 180 hours. */

@@ -27,10 +27,15 @@ function createLowPassFilter(tapCount: number, cutoffRatio: number, phase: numbe
 
 function applyFilter(filter: number[], samples: Float32Array, startIndex: number): number {
   const tapCount = filter.length;
-  let sum = 0;
-  for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
-    sum += filter[tapIndex] * samples[startIndex + tapIndex];
+  // tapCount is even. Two sums halve the loop overhead and do not wait for each other.
+  let evenSum = 0;
+  let oddSum = 0;
+  for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 2) {
+    const sampleIndex = startIndex + tapIndex;
+    evenSum += filter[tapIndex] * samples[sampleIndex];
+    oddSum += filter[tapIndex + 1] * samples[sampleIndex + 1];
   }
+  const sum = evenSum + oddSum;
   // One NaN or Infinity from a driver or a file would stay in every moving average downstream.
   return sum > -MAX_AMPLITUDE && sum < MAX_AMPLITUDE ? sum : 0;
 }

@@ -9,6 +9,8 @@ import { hasOwner, toIntegerArray } from './sql.ts';
 
 /** Compaction keeps an owner below this number. During a bulk import the smallest segments wait for it. */
 const MAX_SEGMENTS_PER_OWNER = 32;
+/** A segment up to this size (3 hours) is read without the limit, whose ranking would double the time. */
+const MAX_UNLIMITED_POSTING_COUNT = 1_000_000;
 
 interface BucketsRow {
   buckets: string | null;
@@ -62,7 +64,7 @@ export async function readPostings(
     where segment_id = (select ${segment.id}::int) and bucket = any((select ${toIntegerArray(buckets)})::int[])`;
   const maxSize = maxPostingCount * getPostingSize(segment.bucket_shift);
   const statement =
-    segment.posting_count <= maxPostingCount
+    segment.posting_count <= MAX_UNLIMITED_POSTING_COUNT
       ? sql<BucketsRow>`select ${aggregatedBuckets} as buckets from (${probedRows}) as probed`
       : sql<BucketsRow>`
           with probed as materialized (${probedRows}),
