@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -28,6 +30,8 @@ const createPhoneProject = (displayName, platform, testMatch) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which doubles the run on two.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     createPhoneProject('ios', 'ios', ['**/*.test.tsx']),
     createPhoneProject('android', 'android', ['**/*.test.tsx']),

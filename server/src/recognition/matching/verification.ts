@@ -10,6 +10,8 @@ const MIN_LOG_ODDS = 1.5;
 const CERTAIN_LOG_ODDS = 8;
 /** An enrolled reference passed through a room too, so a true match pairs fewer of its peaks. */
 const ENROLLED_LOG_ODDS_BONUS = 4.5;
+/** The strongest peaks survive a room. Without them, weak evidence comes from a similar piece. */
+const MIN_STRONGEST_SHARE_FOR_BONUS = 0.2;
 /** A recording that pairs this share of the best one's weight holds the same audio. */
 const DUPLICATE_WEIGHT_RATIO = 0.85;
 
@@ -54,7 +56,8 @@ export function verifyPlacement(
   const alignment = alignQuery(query, referencePeaks, placement);
   if (alignment.pairs.length < MIN_PAIR_COUNT) return null;
   const evidence = measureEvidence(query, alignment);
-  const logOdds = computeMatchLogOdds(evidence) + (isEnrolled ? ENROLLED_LOG_ODDS_BONUS : 0);
+  const hasBonus = isEnrolled && evidence.strongestShare >= MIN_STRONGEST_SHARE_FOR_BONUS;
+  const logOdds = computeMatchLogOdds(evidence) + (hasBonus ? ENROLLED_LOG_ODDS_BONUS : 0);
   if (logOdds < MIN_LOG_ODDS) return null;
 
   const speedRatio = convertPitchShiftToSpeedRatio(alignment.pitchShift);
