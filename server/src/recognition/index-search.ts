@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Database } from '../db/database.ts';
-import { collectHits, groupProbesByKey } from './matching/posting-hits.ts';
+import { collectHits, sortProbes } from './matching/posting-hits.ts';
 import type { PreparedQuery } from './matching/prepared-query.ts';
 import { createProbes } from './matching/triplet-hash.ts';
 import {
@@ -58,10 +58,7 @@ async function findSegmentCandidates(
   query: PreparedQuery,
   pass: SearchPass,
 ): Promise<SegmentCandidate[]> {
-  const probesByKey = groupProbesByKey(
-    createProbes(query.peaks, pass.peaksPerBlock, pass.probeCount),
-  );
-  const keys = Uint32Array.from(probesByKey.keys()).sort();
+  const probes = sortProbes(createProbes(query.peaks, pass.peaksPerBlock, pass.probeCount));
   const candidateCount = Math.round(
     pass.candidateCount *
       Math.min(MAX_CANDIDATE_SCALE, 1 + sumFrameCounts(segments) / FRAMES_PER_CANDIDATE_SCALE),
@@ -76,10 +73,10 @@ async function findSegmentCandidates(
     const postings = await readPostings(
       db,
       segment,
-      keys,
+      probes.keys,
       Math.round(share * pass.maxPostingCount),
     );
-    const hits = collectHits(probesByKey, postings, segment.frame_count);
+    const hits = collectHits(probes, postings, segment.frame_count);
     await setImmediate();
     for (const candidate of findCandidates(query, hits, candidateCount))
       candidates.push({

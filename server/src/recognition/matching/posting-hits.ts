@@ -1,5 +1,6 @@
 import { FRAME_DURATION_MS } from '../../fingerprint.ts';
 import { getFinePitch, getPosition, type Postings } from './postings.ts';
+import { sortIndexesByKey } from './radix-sort.ts';
 import { getAnchorPitch, type Probe } from './triplet-hash.ts';
 import { addHit, createHits, type Hits } from './voting.ts';
 
@@ -12,35 +13,56 @@ const RARITY_FRAME_COUNT = (12 * 3_600_000) / FRAME_DURATION_MS;
 const RARITY_OFFSET = 2;
 const RARITY_EXPONENT = -0.35;
 
-export type ProbesByKey = Map<number, Probe[]>;
+/** Parallel arrays in ascending order of key. */
+export interface SortedProbes {
+  keys: Uint32Array;
+  triplets: Probe['triplet'][];
+}
 
-export function groupProbesByKey(probes: Probe[]): ProbesByKey {
-  const probesByKey: ProbesByKey = new Map();
-  for (const probe of probes) {
-    const group = probesByKey.get(probe.key);
-    if (!group) probesByKey.set(probe.key, [probe]);
-    else if (group.length < MAX_PROBES_PER_KEY) group.push(probe);
+export function sortProbes(probes: Probe[]): SortedProbes {
+  const order = sortIndexesByKey(new Uint32Array(probes.map(({ key }) => key)));
+  const triplets: SortedProbes['triplets'] = [];
+  order.forEach((index) => triplets.push(probes[index].triplet));
+  return { keys: order.map((index) => probes[index].key), triplets };
+}
+
+/** Returns the index of the first of the ascending `keys` that is not below `key`. */
+function findLowerBound(keys: Uint32Array, key: number): number {
+  let low = 0;
+  let high = keys.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (keys[middle] < key) low = middle + 1;
+    else high = middle;
   }
-  return probesByKey;
+  return low;
 }
 
 /** Joins the probes with postings that are grouped by key and come from a timeline of `frameCount` frames. */
 export function collectHits(
-  probesByKey: ProbesByKey,
+  probes: SortedProbes,
   { keys, values }: Postings,
   frameCount: number,
 ): Hits {
   const hits = createHits(Math.max(MIN_HIT_CAPACITY, keys.length));
   const rarityScale = Math.min(1, RARITY_FRAME_COUNT / frameCount);
+  let probeIndex = 0;
 
   for (let startIndex = 0, endIndex = 0; startIndex < keys.length; startIndex = endIndex) {
     const key = keys[startIndex];
     while (endIndex < keys.length && keys[endIndex] === key) endIndex++;
-    const probes = probesByKey.get(key);
-    if (!probes) continue;
+    // A bucket also holds keys that were not probed. Most lie before the next probe, and need no search.
+    const isInOrder = startIndex > 0 && key > keys[startIndex - 1];
+    if (!isInOrder || key > probes.keys[probeIndex]) probeIndex = findLowerBound(probes.keys, key);
+    if (probes.keys[probeIndex] !== key) continue;
 
     const weight = (RARITY_OFFSET + rarityScale * (endIndex - startIndex)) ** RARITY_EXPONENT;
-    for (const { triplet } of probes) {
+    for (
+      let rank = 0;
+      rank < MAX_PROBES_PER_KEY && probes.keys[probeIndex + rank] === key;
+      rank++
+    ) {
+      const triplet = probes.triplets[probeIndex + rank];
       const voteIndex =
         hits.votes.push({ peaks: [triplet.anchor, triplet.middle, triplet.upper], weight }) - 1;
       for (let index = startIndex; index < endIndex; index++) {
