@@ -14,6 +14,8 @@ import { useColors } from '@/hooks/use-colors';
 import type { Play } from './play';
 
 const SWIPE_TO_DELETE_DISTANCE = 96;
+// Shared, because creating a formatter costs more than rendering a row.
+const TIME_FORMAT = new Intl.DateTimeFormat([], { timeStyle: 'short' });
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface PlayListRowProps {
@@ -41,7 +43,7 @@ export function PlayListRow(props: PlayListRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
   // With a mouse, the end of a swipe is also a click.
   const isSwipingRef = useRef(false);
-  const time = new Date(play.playedAt).toLocaleTimeString([], { timeStyle: 'short' });
+  const time = TIME_FORMAT.format(play.playedAt);
 
   // The list recycles a swiped row for another play.
   useEffect(() => {

@@ -11,7 +11,7 @@ import { useRuntime } from '@/runtime/runtime-context';
 import type { PlayPage } from './create-history';
 import type { PageKey } from './storage/history-storage';
 
-const PLAYS_PER_PAGE = 100;
+const PLAYS_PER_PAGE = 50;
 const PLAYS_KEY = ['plays'];
 
 /** The plays that match `search`, a page at a time. Reloads when the history changes. */
