@@ -43,7 +43,7 @@ export function PlayListRow(props: PlayListRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
   // With a mouse, the end of a swipe is also a click.
   const isSwipingRef = useRef(false);
-  const time = TIME_FORMAT.format(play.playedAt);
+  const time = TIME_FORMAT.format(new Date(play.playedAt));
 
   // The list recycles a swiped row for another play.
   useEffect(() => {
