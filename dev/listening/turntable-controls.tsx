@@ -101,7 +101,7 @@ export function TurntableControls({
           <Text variant="overline" tone="secondaryText" role="heading">
             Turntable speed
           </Text>
-        </YStack>{' '}
+        </YStack>
         <SegmentedControl
           label="Turntable speed"
           options={SPEED_OPTIONS}
