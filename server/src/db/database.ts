@@ -8,6 +8,7 @@ import type { EnrollmentsTables } from '../enrollments/tables.ts';
 import type { RecognitionTables } from '../recognition/tables.ts';
 import type { SyncTables } from '../sync/tables.ts';
 import type { UpstreamTables } from '../upstream/tables.ts';
+import { watchQueries } from './query-watchdog.ts';
 
 export type Tables = ArtworkTables &
   CatalogTables &
@@ -19,17 +20,16 @@ export type Tables = ArtworkTables &
 /** The connection pool or a transaction on it. */
 export type Database = Kysely<Tables>;
 
-const CONNECTION_TIMEOUT_MS = 5000;
-/** With the system's default of two hours, a host that vanished would block the pool that long. */
-const KEEP_ALIVE_DELAY_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 5000;
+/** Makes PostgreSQL release the locks of a transaction whose connection died without a reset. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
-export function createDatabase(config: Config, logger: Logger): Database {
+function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
-    connectionString: config.databaseUrl,
-    max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    // An idle connection to a frozen server never finishes closing.
+    allowExitOnIdle: true,
+    ...options,
   });
 
   // Without listeners a PostgreSQL restart ends the process. The pool reports only idle clients,
@@ -40,6 +40,23 @@ export function createDatabase(config: Config, logger: Logger): Database {
       logger.warn({ reason: error.message }, 'Database connection lost'),
     );
   });
+  return pool;
+}
 
+export function createDatabase(config: Config, logger: Logger): Database {
+  const connectionString = config.databaseUrl;
+  const queryPool = createPool(
+    {
+      connectionString,
+      max: config.databasePoolSize,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    },
+    logger,
+  );
+  const monitorPool = createPool(
+    { connectionString, max: 1, query_timeout: CONNECTION_TIMEOUT_MS },
+    logger,
+  );
+  const pool = watchQueries(queryPool, monitorPool, logger);
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }

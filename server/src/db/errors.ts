@@ -1,11 +1,11 @@
 const SOCKET_ERROR_CODE =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/;
 // SQLSTATE: connection exception, insufficient resources, operator intervention (such as a
-// shutdown), I/O error, deadlock, and a read-only standby during a failover.
-const UNAVAILABLE_SQL_STATE = /^(08...|53...|57...|58...|40P01|25006)$/;
+// shutdown), I/O error, deadlock, idle transaction timeout, and a read-only standby in a failover.
+const UNAVAILABLE_SQL_STATE = /^(08...|53...|57...|58...|40P01|25P03|25006)$/;
 // node-postgres gives these errors no code.
 const DRIVER_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;
+  /^(Connection terminated|timeout expired|timeout exceeded when trying to connect)|is not queryable$/;
 // SQLSTATE: a NUL character in text or JSON.
 const UNSTORABLE_TEXT_SQL_STATES = ['22021', '22P05'];
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
-import { HttpError } from '../http/errors.ts';
+import { createDatabaseUnavailableError } from '../http/errors.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 
 export function createHealthRoutes({ db }: Context): Route[] {
@@ -14,13 +14,9 @@ export function createHealthRoutes({ db }: Context): Route[] {
       isPublic: true,
       response: z.object({ status: z.literal('ok') }),
       async handle() {
-        try {
-          await sql`select 1`.execute(db);
-        } catch (cause) {
-          throw new HttpError(503, 'database_unavailable', 'The database did not answer.', {
-            cause,
-          });
-        }
+        await sql`select 1`.execute(db).catch((cause: unknown) => {
+          throw createDatabaseUnavailableError(cause);
+        });
         return { status: 'ok' as const };
       },
     }),

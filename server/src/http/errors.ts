@@ -24,6 +24,13 @@ export class HttpError extends Error {
   }
 }
 
+export function createDatabaseUnavailableError(cause: unknown): HttpError {
+  return new HttpError(503, 'database_unavailable', 'The database did not answer.', {
+    retryAfterSeconds: 5,
+    cause,
+  });
+}
+
 // Express and its body parser reject a malformed request with an error of this shape.
 const clientErrorSchema = z.object({
   status: z.number().min(400).max(499),
@@ -34,11 +41,7 @@ const clientErrorSchema = z.object({
 
 function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
-  if (isDatabaseUnavailable(error)) {
-    return new HttpError(503, 'database_unavailable', 'The database did not answer.', {
-      retryAfterSeconds: 5,
-    });
-  }
+  if (isDatabaseUnavailable(error)) return createDatabaseUnavailableError(error);
   if (isUnstorableText(error)) {
     return new HttpError(400, 'invalid_request', 'Text must not contain NUL characters.');
   }
