@@ -2,9 +2,9 @@ import express, { type Request, type RequestHandler, type Response, type Router 
 import type { z } from 'zod';
 import { HttpError } from './errors.ts';
 import { requireInstallId } from './install-id.ts';
+import { createJsonBodyParser } from './json-body.ts';
 import { createRateLimiter, type RateLimit } from './rate-limit.ts';
 
-const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 const MAX_REPORTED_ISSUE_COUNT = 5;
 
 /** What a route accepts and answers. Validation and the OpenAPI document both come from it. */
@@ -83,14 +83,6 @@ function parseInput(name: string, schema: z.ZodType | undefined, value: unknown)
   throw new HttpError(400, 'invalid_request', descriptions.join('; '));
 }
 
-const requireJsonContentType: RequestHandler = (request, _response, next) => {
-  // `is` returns null for a request without a body, which the route's schema then reports.
-  if (request.is('json') === false && request.get('Content-Length') !== '0') {
-    throw new HttpError(415, 'unsupported_media_type', 'Content-Type must be application/json.');
-  }
-  next();
-};
-
 function createHandler(route: Route): RequestHandler {
   return async (request, response) => {
     response.status(getSuccessStatus(route));
@@ -112,12 +104,11 @@ function createHandler(route: Route): RequestHandler {
 export function createRouter(routes: Route[]): Router {
   const router = express.Router();
   for (const route of routes) {
-    const limit = route.bodyLimitBytes ?? DEFAULT_BODY_LIMIT_BYTES;
     router[route.method](
       route.path.replaceAll(/\{(\w+)\}/g, ':$1'),
       ...(route.isPublic ? [] : [requireInstallId]),
       ...(route.rateLimits ?? []).map(createRateLimiter),
-      ...(route.body ? [requireJsonContentType, express.json({ limit })] : []),
+      ...(route.body ? createJsonBodyParser(route.bodyLimitBytes) : []),
       createHandler(route),
     );
   }

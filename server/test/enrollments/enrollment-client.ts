@@ -52,7 +52,7 @@ export function createReference(tune: Tune): string {
   return encodeBase64(builder.finish());
 }
 
-function createQuery(tune: Tune): string {
+export function createQuery(tune: Tune): string {
   const builder = createQueryBuilder();
   getFrames(tune)
     .slice(-QUERY_FRAME_COUNT)

@@ -5,20 +5,17 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { loadConfig } from '../../src/config.ts';
 import { createContext } from '../../src/context.ts';
 import { errorSchema } from '../../src/http/errors.ts';
+import { DEFAULT_BODY_LIMIT_BYTES } from '../../src/http/json-body.ts';
 import type { Route } from '../../src/http/route.ts';
 import { createRoutes } from '../../src/routes.ts';
+import { MAX_RECORDS_PER_PAGE } from '../../src/sync/schemas.ts';
 import { startAlbumServer, type AlbumServer } from '../albums/album-server.ts';
 import { createRelease } from '../albums/factories.ts';
 import { getTestDatabaseUrl } from '../database.ts';
-import { createReference } from '../enrollments/enrollment-client.ts';
-import { createAddress, createSyncClient } from '../sync/sync-client.ts';
+import { createQuery, createReference } from '../enrollments/enrollment-client.ts';
+import { buildPlay, buildRecordUse, createAddress, createSyncClient } from '../sync/sync-client.ts';
 import { BAD_VALUES, listMutations } from './mutations.ts';
-import {
-  buildRecordUse,
-  createQuery,
-  createSampleRequests,
-  type SampleRequest,
-} from './sample-requests.ts';
+import { createSampleRequests, type SampleRequest } from './sample-requests.ts';
 
 const routes = createRoutes(createContext(loadConfig({ DATABASE_URL: getTestDatabaseUrl() })));
 const samples = createSampleRequests();
@@ -117,15 +114,21 @@ describe.each(routes.filter((route) => route.body))('$method $path', (route) => 
     ['deeply nested JSON', '['.repeat(4000) + ']'.repeat(4000), {}, 400],
     ['another content type', json, { 'Content-Type': 'text/plain' }, 415],
     ['an unknown charset', json, { 'Content-Type': 'application/json; charset=ebcdic' }, 415],
+    ['UTF-16', json, { 'Content-Type': 'application/json; charset=utf-16' }, 415],
     ['a body that is not the gzip it declares', json, { 'Content-Encoding': 'gzip' }, 400],
-    ['an oversize body', json.padEnd((route.bodyLimitBytes ?? 16_384) + 1), {}, 413],
+    [
+      'an oversize body',
+      json.padEnd((route.bodyLimitBytes ?? DEFAULT_BODY_LIMIT_BYTES) + 1),
+      {},
+      413,
+    ],
   ])('refuses %s', async (_kind, body, headers, status) => {
     expect(await sendRequest(route, createUrl(route, sample), body, headers)).toBe(status);
   });
 });
 
 it.each([
-  ['/recognize', createQuery(), (fingerprint: string) => ({ fingerprint, mode: 'vinyl' })],
+  ['/recognize', createQuery('red'), (fingerprint: string) => ({ fingerprint, mode: 'vinyl' })],
   [
     '/enrollments',
     createReference('red'),
@@ -146,4 +149,17 @@ it.each([
 it('refuses sync keys that differ only in a lone surrogate', async () => {
   const records = ['a\ud800', 'a\ud801'].map(buildRecordUse);
   await createSyncClient(server).push(records).expect(400);
+});
+
+it.each([
+  ['a long array', JSON.stringify({ records: Array(100_000).fill(0) })],
+  ['deep nesting', `{"records":${'['.repeat(100_000)}${']'.repeat(100_000)}}`],
+])('refuses a sync upload with %s before it is parsed', async (_kind, body) => {
+  await createSyncClient(server).http.put('/sync').type('json').send(body).expect(413);
+});
+
+it('accepts a full sync page whose titles hold JSON punctuation', async () => {
+  const albumTitle = '\\",{['.repeat(60);
+  const plays = Array.from({ length: MAX_RECORDS_PER_PAGE }, () => buildPlay({ albumTitle }));
+  await createSyncClient(server).push(plays).expect(200);
 });

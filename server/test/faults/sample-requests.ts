@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createMelody, SOUND_SAMPLE_RATE } from '../../../packages/fingerprint/test/room-sounds.ts';
-import { createFrameAnalyzer, createQueryBuilder } from '../../src/fingerprint.ts';
-import { createReference, TYPED_ALBUM } from '../enrollments/enrollment-client.ts';
-import { buildPlay, buildSetting, DEVICE_PROFILE } from '../sync/sync-client.ts';
+import { createQuery, createReference, TYPED_ALBUM } from '../enrollments/enrollment-client.ts';
+import { buildPlay, buildRecordUse, buildSetting, DEVICE_PROFILE } from '../sync/sync-client.ts';
 
 export interface SampleRequest {
   params?: Record<string, unknown>;
@@ -11,18 +9,6 @@ export interface SampleRequest {
 }
 
 const TIME = '2026-03-01T11:00:00.000Z';
-
-export function buildRecordUse(key: string) {
-  const value = { albumId: 'master-1', month: '2026-03', firstUsedAt: TIME, deleted: false };
-  return { kind: 'recordUse' as const, key, updatedAt: TIME, value };
-}
-
-export function createQuery() {
-  const builder = createQueryBuilder();
-  const frames = createFrameAnalyzer(SOUND_SAMPLE_RATE).push(createMelody(10, -25));
-  frames.forEach((frame) => builder.push(frame));
-  return builder.finish();
-}
 
 /** A well-formed request for each operation, with every optional field. Album ids name release 10. */
 export function createSampleRequests(): Record<string, SampleRequest> {
@@ -33,7 +19,7 @@ export function createSampleRequests(): Record<string, SampleRequest> {
     buildSetting('firstLaunchAt', TIME),
     buildSetting('sens', { bass: 1, mid: 1, treble: 1 }),
   ];
-  const fingerprint = createQuery();
+  const fingerprint = createQuery('red');
   const tracks = [{ position: 1, reference: createReference('red') }];
 
   return {
