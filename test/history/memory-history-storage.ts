@@ -1,16 +1,23 @@
 import {
   applyRowUpdate,
   type HistoryStorage,
+  type LiveRow,
   type PlayRow,
 } from '@/features/history/storage/history-storage';
-import { searchRowIndex, updateRowIndex } from '@/features/history/storage/row-index';
+import { compareNewestFirst } from '@/features/history/storage/search-blocks';
 
 export function createMemoryHistoryStorage(): HistoryStorage {
   const rows = new Map<string, PlayRow>();
   let syncCursor: string | null = null;
 
   return {
-    listLiveRows: async (query) => searchRowIndex(updateRowIndex([], [...rows.values()]), query),
+    listLiveRows: async ({ terms, after, limit }) =>
+      [...rows.values()]
+        .filter((row): row is PlayRow & LiveRow => row.playedAt !== null)
+        .filter((row) => terms.every((term) => row.searchText.includes(term)))
+        .filter((row) => after === null || compareNewestFirst(row, after) > 0)
+        .sort(compareNewestFirst)
+        .slice(0, limit),
     listPendingRows: async (pendingChange, limit) =>
       [...rows.values()].filter((row) => row.pendingChange === pendingChange).slice(0, limit),
     listIds: async () => [...rows.keys()],

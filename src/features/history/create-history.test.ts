@@ -67,12 +67,31 @@ describe.each(STORAGE_FACTORIES)('history on %s', (_name, createStorage) => {
 
   it('finds a corrected play by its new album only', async () => {
     const playId = await recordTrack('Low Tide');
-    await history.prepareSearch();
 
     await history.correctPlay(playId, CORRECTED_ALBUM);
 
     expect(await listTrackTitles(history, 'delta')).toEqual(['Low Tide']);
     expect(await listTrackTitles(history, 'estuary')).toEqual([]);
+  });
+
+  it('pages through matches that are months apart, newest first', async () => {
+    for (const month of [2, 1, 3]) await recordTrack(`Track ${month}`, Date.UTC(2026, month));
+
+    const first = await history.listPlays({ search: 'track', limit: 2 });
+    const second = await history.listPlays({ search: 'track', limit: 2, after: first.nextKey });
+
+    const titles = [...first.plays, ...second.plays].map(({ trackTitle }) => trackTitle);
+    expect(titles).toEqual(['Track 3', 'Track 2', 'Track 1']);
+  });
+
+  it('does not find a play by its id', async () => {
+    const playId = await recordTrack('Low Tide');
+    expect(await listTrackTitles(history, playId)).toEqual([]);
+  });
+
+  it('does not find a deleted play', async () => {
+    await history.deletePlay(await recordTrack('Low Tide'));
+    expect(await listTrackTitles(history, 'tide')).toEqual([]);
   });
 
   it('does not bring a deleted play back by correcting it', async () => {

@@ -54,6 +54,8 @@ export interface History {
   recordPlay(play: NewPlay): Promise<string>;
   /** Does nothing when the play was deleted. */
   correctPlay(playId: string, albumFields: PlayAlbumFields): Promise<void>;
+  /** Deletes a play that was misidentified. Like `recordPlay`, it retries and does not reject. */
+  retractPlay(playId: string): Promise<void>;
   deletePlay(playId: string): Promise<void>;
   /** Undoes `deletePlay`. A tombstone is final, so the play returns under a new id. */
   restorePlay(play: Play): Promise<void>;
@@ -132,13 +134,14 @@ export function createHistory(dependencies: HistoryDependencies): History {
     replica: createPlayReplica(historyStorage, publishRemoteChange),
     recordPlay: (play) => insertPlay({ ...play, playedAt: new Date(play.playedAt).toISOString() }),
     correctPlay,
+    retractPlay: (playId) => writer.submit(() => updatePlay(playId, deleteRow)),
     deletePlay: (playId) => updatePlay(playId, deleteRow),
     async restorePlay(play) {
       await insertPlay(play);
     },
     deleteAllPlays: () => updateAllRows(historyStorage, deleteRow).finally(publishLocalChange),
     listPlays,
-    prepareSearch: async () => historyStorage.prepareSearch?.(),
+    prepareSearch: async () => undefined,
     async getRecentArtUrls(limit) {
       const { plays } = await listPlays({ limit: RECENT_ART_PLAY_COUNT });
       return [...new Set(plays.flatMap((play) => play.artUrl ?? []))].slice(0, limit);

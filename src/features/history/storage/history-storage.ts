@@ -33,8 +33,6 @@ export type RowUpdate = (id: string, row: PlayRow | undefined) => PlayRow | null
 export interface HistoryStorage {
   /** Lists rows other than tombstones, by descending `playedAt`, then descending `id`. */
   listLiveRows(query: RowQuery): Promise<LiveRow[]>;
-  /** Loads what a search needs, for a storage whose first search is slow otherwise. */
-  prepareSearch?(): Promise<void>;
   listPendingRows(pendingChange: PendingChange, limit: number): Promise<PlayRow[]>;
   /** Includes tombstones. */
   listIds(): Promise<string[]>;

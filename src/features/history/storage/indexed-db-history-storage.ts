@@ -8,25 +8,35 @@ import {
   type LiveRow,
   type PlayRow,
   type RowQuery,
+  type RowUpdate,
 } from './history-storage';
 import {
-  createSchema,
   SCHEMA_VERSION,
+  upgradeSchema,
   type HistoryDatabase,
   type HistorySchema,
   type QueueKey,
 } from './indexed-db-schema';
-import { searchRowIndex, updateRowIndex, type IndexedRow } from './row-index';
+import { getBlockKey, listBlockEdits, searchBlocks } from './search-blocks';
 
 async function readPage(db: HistoryDatabase, { after, limit }: RowQuery): Promise<LiveRow[]> {
   const range = after && IDBKeyRange.upperBound([after.playedAt, after.id], true);
   const rows: LiveRow[] = [];
   let cursor = await db.transaction('plays').store.index('byTime').openCursor(range, 'prev');
   while (cursor && rows.length < limit) {
-    rows.push(cursor.value as IndexedRow);
+    rows.push(cursor.value as LiveRow);
     cursor = await cursor.continue();
   }
   return rows;
+}
+
+async function searchRows(db: HistoryDatabase, query: RowQuery): Promise<LiveRow[]> {
+  const transaction = db.transaction(['plays', 'searchBlocks']);
+  const range = query.after && IDBKeyRange.upperBound(getBlockKey(query.after.playedAt));
+  const blocks = await transaction.objectStore('searchBlocks').getAll(range);
+  const plays = transaction.objectStore('plays');
+  const keys = searchBlocks(blocks.reverse(), query);
+  return (await Promise.all(keys.map(({ id }) => plays.get(id)))) as LiveRow[];
 }
 
 function getQueueKeys(rows: PlayRow[]): QueueKey[] {
@@ -35,23 +45,47 @@ function getQueueKeys(rows: PlayRow[]): QueueKey[] {
   );
 }
 
+async function updateRows(db: HistoryDatabase, ids: string[], update: RowUpdate): Promise<number> {
+  const transaction = db.transaction(['plays', 'queue', 'searchBlocks'], 'readwrite');
+  const plays = transaction.objectStore('plays');
+  const queue = transaction.objectStore('queue');
+  const blocks = transaction.objectStore('searchBlocks');
+  const results = await Promise.all(ids.map((id) => plays.get(id)));
+  const storedRows = results.filter((row) => row !== undefined);
+  const updatedRows = applyRowUpdate(ids, storedRows, update);
+  if (updatedRows.length === 0) return 0;
+
+  const updatedIds = new Set(updatedRows.map((row) => row.id));
+  const replacedRows = storedRows.filter((row) => updatedIds.has(row.id));
+  await Promise.all([
+    ...updatedRows.map((row) => plays.put(row)),
+    ...getQueueKeys(replacedRows).map((key) => queue.delete(key)),
+    ...getQueueKeys(updatedRows).map((key) => queue.put(null, key)),
+    ...listBlockEdits(replacedRows, updatedRows).map(async ({ key, apply }) =>
+      blocks.put(apply(await blocks.get(key)), key),
+    ),
+    transaction.done,
+  ]);
+  return updatedRows.length;
+}
+
 export function createIndexedDbHistoryStorage(databaseName: string): HistoryStorage {
   const enqueue = createSerialQueue();
   let database: HistoryDatabase | null = null;
-  // IndexedDB has no substring query, so a search scans this copy. Every write stores a new
-  // revision, which tells a window that another window has made its copy stale.
-  let searchCache: { revision: string | null | undefined; rows: IndexedRow[] } | null = null;
 
   function closeDatabase(): void {
     database?.close();
     database = null;
-    searchCache = null;
   }
 
   function withDatabase<Result>(task: (db: HistoryDatabase) => Promise<Result>): Promise<Result> {
     return enqueue(async () => {
       database ??= await openDB<HistorySchema>(databaseName, SCHEMA_VERSION, {
-        upgrade: createSchema,
+        upgrade(_database, oldVersion, _newVersion, transaction) {
+          upgradeSchema(transaction, oldVersion).catch((error: unknown) =>
+            console.warn(`History upgrade from schema version ${oldVersion} failed`, error),
+          );
+        },
         blocking: closeDatabase,
         terminated: closeDatabase,
       });
@@ -59,26 +93,9 @@ export function createIndexedDbHistoryStorage(databaseName: string): HistoryStor
     });
   }
 
-  async function loadSearchRows(db: HistoryDatabase): Promise<IndexedRow[]> {
-    const transaction = db.transaction(['plays', 'metadata']);
-    const revision = await transaction.objectStore('metadata').get('revision');
-    if (searchCache === null || searchCache.revision !== revision) {
-      const rows = await transaction.objectStore('plays').getAll();
-      searchCache = { revision, rows: updateRowIndex([], rows) };
-    }
-    return searchCache.rows;
-  }
-
   return {
     listLiveRows: (query) =>
-      withDatabase(async (db) =>
-        query.terms.length > 0 || searchCache !== null
-          ? searchRowIndex(await loadSearchRows(db), query)
-          : readPage(db, query),
-      ),
-    async prepareSearch() {
-      await withDatabase(loadSearchRows);
-    },
+      withDatabase((db) => (query.terms.length > 0 ? searchRows(db, query) : readPage(db, query))),
     listPendingRows: (pendingChange, limit) =>
       withDatabase(async (db) => {
         const transaction = db.transaction(['plays', 'queue']);
@@ -90,33 +107,7 @@ export function createIndexedDbHistoryStorage(databaseName: string): HistoryStor
         return rows.filter((row) => row !== undefined);
       }),
     listIds: () => withDatabase((db) => db.getAllKeys('plays')),
-    updateRows: (ids, update) =>
-      withDatabase(async (db) => {
-        const transaction = db.transaction(['plays', 'queue', 'metadata'], 'readwrite');
-        const plays = transaction.objectStore('plays');
-        const queue = transaction.objectStore('queue');
-        const metadata = transaction.objectStore('metadata');
-        const previousRevision = await metadata.get('revision');
-        const results = await Promise.all(ids.map((id) => plays.get(id)));
-        const storedRows = results.filter((row) => row !== undefined);
-        const updatedRows = applyRowUpdate(ids, storedRows, update);
-        if (updatedRows.length === 0) return 0;
-
-        const updatedIds = new Set(updatedRows.map((row) => row.id));
-        const replacedRows = storedRows.filter((row) => updatedIds.has(row.id));
-        const revision = Math.random().toString(36);
-        await Promise.all([
-          ...updatedRows.map((row) => plays.put(row)),
-          ...getQueueKeys(replacedRows).map((key) => queue.delete(key)),
-          ...getQueueKeys(updatedRows).map((key) => queue.put(null, key)),
-          metadata.put(revision, 'revision'),
-          transaction.done,
-        ]);
-        if (searchCache !== null && searchCache.revision === previousRevision) {
-          searchCache = { revision, rows: updateRowIndex(searchCache.rows, updatedRows) };
-        }
-        return updatedRows.length;
-      }),
+    updateRows: (ids, update) => withDatabase((db) => updateRows(db, ids, update)),
     getSyncCursor: () =>
       withDatabase(async (db) => (await db.get('metadata', 'syncCursor')) ?? null),
     setSyncCursor: (cursor) =>

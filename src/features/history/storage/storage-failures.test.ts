@@ -1,9 +1,12 @@
 import 'fake-indexeddb/auto';
 
+import { openDB } from 'idb';
+
 import { createMemoryHistoryStorage } from '@test/history/memory-history-storage';
 import { createSqlJsFile } from '@test/history/sql-js-file';
 import { buildNewPlay, createTestHistory, listTrackTitles } from '@test/history/test-history';
 
+import { createSyncedRow } from '../play-row';
 import { createIndexedDbHistoryStorage } from './indexed-db-history-storage';
 import { createSqliteHistoryStorage, type SqliteFile } from './sqlite-history-storage';
 
@@ -65,11 +68,28 @@ it('finds a play that another window stored in IndexedDB', async () => {
   const [first, second] = [1, 2].map(() =>
     createTestHistory({ historyStorage: createIndexedDbHistoryStorage('shared') }),
   );
-  await first.prepareSearch();
+  await listTrackTitles(first, 'tide');
 
   await second.recordPlay(buildNewPlay());
 
   expect(await listTrackTitles(first, 'tide')).toEqual(['Low Tide']);
+});
+
+it('finds a play that schema version 1 stored in IndexedDB', async () => {
+  const details = { ...buildNewPlay(), playedAt: '2026-03-01T12:00:00Z' };
+  const database = await openDB('version-1', 1, {
+    upgrade(db) {
+      db.createObjectStore('plays', { keyPath: 'id' }).createIndex('byTime', ['playedAt', 'id']);
+      db.createObjectStore('queue');
+      db.createObjectStore('metadata');
+    },
+  });
+  await database.put('plays', createSyncedRow({ id: 'play-1', details, updatedAt: 1 }));
+  database.close();
+
+  const history = createTestHistory({ historyStorage: createIndexedDbHistoryStorage('version-1') });
+
+  expect(await listTrackTitles(history, 'tide')).toEqual(['Low Tide']);
 });
 
 it('reports a failed write once and stores its plays when the storage works again', async () => {
