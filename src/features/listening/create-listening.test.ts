@@ -14,6 +14,8 @@ const hitsAlbum = buildAlbum({
   sides: [buildSide('A', ['Encore', 'Low Tide'])],
 });
 
+const otherAlbum = buildAlbum({ id: 'master-3', sides: [buildSide('A', ['Encore'])] });
+
 let app: Awaited<ReturnType<typeof startTestApp>>;
 
 async function startApp(settings: Partial<SettingsValues> = {}) {
@@ -182,9 +184,48 @@ describe('history', () => {
       { trackTitle: 'Low Tide', albumTitle: 'The Hits' },
     ]);
   });
+
+  it('replaces the play when the user corrects it to a track of another album', async () => {
+    const { room } = await startPlaying();
+    app.runtime.listening.changeAlbum(otherAlbum);
+    app.runtime.listening.startTrack(otherAlbum, 1);
+    await room.advance(SECOND_MS);
+    expect(await app.listPlays()).toMatchObject([{ trackTitle: 'Encore' }]);
+  });
+
+  it('deletes the wrong play when the user stops the record to learn the right album', async () => {
+    const { room } = await startPlaying();
+    app.runtime.listening.changeAlbum(otherAlbum);
+    room.liftNeedle();
+    await room.advance(21 * SECOND_MS);
+    app.runtime.listening.startSide(otherAlbum, 'A', { isEnrolling: true });
+    await room.advance(SECOND_MS);
+    expect(await app.listPlays()).toEqual([]);
+  });
+
+  it('keeps the play when the user starts another album without "Wrong album?"', async () => {
+    const { room } = await startPlaying();
+    app.runtime.listening.startSide(otherAlbum, 'A', { isEnrolling: true });
+    await room.advance(SECOND_MS);
+    expect(await app.listPlays()).toMatchObject([{ trackTitle: 'Low Tide' }]);
+  });
+
+  it('keeps the play when the user only looks at an album that lacks the song', async () => {
+    const { room } = await startPlaying();
+    app.runtime.listening.changeAlbum(otherAlbum);
+    await room.advance(SECOND_MS);
+    expect(await app.listPlays()).toMatchObject([{ trackTitle: 'Low Tide' }]);
+  });
 });
 
 describe('quota', () => {
+  it('moves the record use when the user corrects it to a track of another album', async () => {
+    await startPlaying(EXPIRED_TRIAL);
+    app.runtime.listening.changeAlbum(otherAlbum);
+    app.runtime.listening.startTrack(otherAlbum, 1);
+    expect(app.listCountedAlbumIds()).toEqual([otherAlbum.id]);
+  });
+
   it('moves the record use after "Wrong album?"', async () => {
     await startPlaying(EXPIRED_TRIAL);
     app.runtime.listening.changeAlbum(hitsAlbum);
@@ -193,7 +234,6 @@ describe('quota', () => {
 
   it('changes nothing when the chosen album lacks the song', async () => {
     await startPlaying(EXPIRED_TRIAL);
-    const otherAlbum = buildAlbum({ id: 'master-3', sides: [buildSide('A', ['Encore'])] });
     expect(app.runtime.listening.changeAlbum(otherAlbum)).toBe(false);
     expect(app.listCountedAlbumIds()).toEqual([album.id]);
   });

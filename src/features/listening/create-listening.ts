@@ -5,7 +5,7 @@ import type { AppPresence } from './devices/app-presence';
 import type { Listening } from './listening';
 import type { ListeningDependencies } from './listening-dependencies';
 import { createNowPlayingStore } from './now-playing-store';
-import { recordPlays } from './play-recorder';
+import { createPlayRecorder } from './play-recorder';
 import { createSessionActions } from './session-actions';
 import { createSessionStore, type SessionStore } from './session-store';
 import { isLimitReached, selectNowPlaying } from './session/select-now-playing';
@@ -58,6 +58,7 @@ export function createListening(dependencies: ListeningDependencies): Listening 
   const nowPlayingStore = createNowPlayingStore(sessionStore);
   const pipeline = createAudioPipeline(dependencies, sessionStore);
   const capture = createCapture(services.microphone, pipeline.push);
+  const playRecorder = createPlayRecorder(sessionStore, history);
 
   function applySettings(): void {
     const { mode, micOn, hasCompletedOnboarding } = settings.store.getState();
@@ -80,14 +81,14 @@ export function createListening(dependencies: ListeningDependencies): Listening 
     services.appPresence.subscribe(applySettings),
     services.network.subscribe(retryWhenOnline),
     runAlbumLookups(sessionStore, albums),
-    recordPlays(sessionStore, history),
+    playRecorder.stop,
     liftLimitWhenAllowed(sessionStore, quota),
     keepScreenAwake(sessionStore, services.appPresence),
   ];
   applySettings();
 
   return {
-    ...createSessionActions(sessionStore, quota),
+    ...createSessionActions(sessionStore, quota, playRecorder),
     nowPlayingStore,
     microphoneStore: capture.store,
     levelStore: pipeline.levelStore,

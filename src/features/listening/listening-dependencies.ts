@@ -20,5 +20,5 @@ export interface ListeningDependencies {
   settings: Settings;
   albums: Pick<AlbumLibrary, 'loadAlbum' | 'chooseCandidate'>;
   quota: Pick<Quota, 'claimRecord' | 'moveRecordUse' | 'subscribe'>;
-  history: Pick<History, 'recordPlay' | 'correctPlay'>;
+  history: Pick<History, 'recordPlay' | 'correctPlay' | 'retractPlay'>;
 }

@@ -32,7 +32,10 @@ export interface Listening {
   flipSide(): void;
   /** Ends the wait after Not found. */
   retryRecognition(): void;
-  /** Lays out the current song on `album` and keeps the position. False when `album` lacks it. */
+  /**
+   * Lays out the current song on `album` and keeps the position. False when `album` lacks it:
+   * starting a track or side of `album` then completes the correction.
+   */
   changeAlbum(album: Album): boolean;
   /** Starts a manual session at the track at `trackPosition`. False when the quota refuses. */
   startTrack(album: Album, trackPosition: number): boolean;

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/shallow';
 
 import type { PlayAlbumFields } from '@/features/history/play';
+import type { Album, Track } from '@/lib/api/api-types';
 
 import type { ListeningDependencies } from './listening-dependencies';
 import type { SessionStore } from './session-store';
@@ -18,7 +19,12 @@ interface WrittenPlay {
   historyId: Promise<string>;
 }
 
-function getAlbumFields({ albumId, sourceId, title, album }: CurrentRecord): PlayAlbumFields {
+function getAlbumFields({
+  albumId,
+  sourceId,
+  title,
+  album,
+}: Pick<CurrentRecord, 'albumId' | 'sourceId' | 'title' | 'album'>): PlayAlbumFields {
   return {
     albumId: album?.id ?? albumId,
     sourceId,
@@ -27,29 +33,59 @@ function getAlbumFields({ albumId, sourceId, title, album }: CurrentRecord): Pla
   };
 }
 
+function findPlayedTrack(album: Album, { title }: WrittenPlay): Track | null {
+  return findTrackByTitle(listTracks(album), title, null);
+}
+
 /** The first lookup is awaited, because it brings the cover and the printed title. */
 function isReadyForHistory({ isOverLimit, lookup }: CurrentRecord): boolean {
   return !isOverLimit && (lookup.phase !== 'loading' || lookup.hasFailedBefore);
 }
 
+export interface PlayRecorder {
+  /**
+   * Moves this record's plays to `album`. Of those that `album` lacks, the ones from
+   * `firstWrongPlayId` on were misidentified and are deleted.
+   */
+  reassignPlays(album: Album, firstWrongPlayId: number): void;
+  stop(): void;
+}
+
 /**
  * Writes each of the session's plays once, and corrects this record's plays when its album loads
- * late or the user chooses another. Returns the unsubscriber.
+ * late or the user chooses another.
  */
-export function recordPlays(
+export function createPlayRecorder(
   sessionStore: SessionStore,
   history: ListeningDependencies['history'],
-): () => void {
+): PlayRecorder {
   let writtenPlays: WrittenPlay[] = [];
+
+  function correctPlay(
+    play: WrittenPlay,
+    albumFields: PlayAlbumFields,
+    track: Track | null,
+  ): WrittenPlay {
+    const trackFields = track && { trackTitle: track.title, artist: track.artist };
+    void play.historyId.then((id) => history.correctPlay(id, { ...albumFields, ...trackFields }));
+    return { ...play, albumFields };
+  }
 
   function correctPlays({ album }: CurrentRecord, albumFields: PlayAlbumFields): void {
     const lastPlay = writtenPlays.at(-1);
     writtenPlays = writtenPlays.flatMap((play) => {
-      const track = album && findTrackByTitle(listTracks(album), play.title, null);
-      if (track === null && play !== lastPlay) return [];
-      const trackFields = track && { trackTitle: track.title, artist: track.artist };
-      void play.historyId.then((id) => history.correctPlay(id, { ...albumFields, ...trackFields }));
-      return [{ ...play, albumFields }];
+      const track = album && findPlayedTrack(album, play);
+      return track === null && play !== lastPlay ? [] : correctPlay(play, albumFields, track);
+    });
+  }
+
+  function reassignPlays(album: Album, firstWrongPlayId: number): void {
+    const albumFields = getAlbumFields({ ...album, albumId: album.id, album });
+    writtenPlays = writtenPlays.flatMap((play) => {
+      const track = findPlayedTrack(album, play);
+      if (track !== null) return correctPlay(play, albumFields, track);
+      if (play.sessionPlayId >= firstWrongPlayId) void play.historyId.then(history.retractPlay);
+      return [];
     });
   }
 
@@ -78,5 +114,6 @@ export function recordPlays(
   }
 
   // An earlier subscriber may have dispatched, which makes the listener's argument stale.
-  return sessionStore.subscribe(() => updateHistory(sessionStore.getState()));
+  const stop = sessionStore.subscribe(() => updateHistory(sessionStore.getState()));
+  return { reassignPlays, stop };
 }
