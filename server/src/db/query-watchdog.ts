@@ -70,7 +70,7 @@ export function watchQueries(pool: pg.Pool, monitorPool: pg.Pool, logger: Logger
     // Kysely's type also has an overload for cursors, which the dialect is not configured with.
     const query = (text: string, parameters: unknown[]): Promise<pg.QueryResult> =>
       runQuery(client, text, parameters);
-    return { query: query as PostgresPoolClient['query'], release: client.release };
+    return { query: query as unknown as PostgresPoolClient['query'], release: client.release };
   }
 
   async function end(): Promise<void> {
