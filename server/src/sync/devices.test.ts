@@ -1,5 +1,11 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { buildPlay, createLinkedClients, createSyncClient } from '../../test/sync/sync-client.ts';
+import {
+  buildPlay,
+  buildPlays,
+  buildSetting,
+  createLinkedClients,
+  createSyncClient,
+} from '../../test/sync/sync-client.ts';
 import { createTestClock } from '../../test/test-clock.ts';
 import { startTestServer, type TestServer } from '../../test/test-server.ts';
 import { LINK_CODE_LIFETIME_SECONDS } from './link-service.ts';
@@ -18,6 +24,15 @@ async function createUnlinkedPair() {
   await remaining.push([buildPlay()]);
   await remaining.http.delete(`/sync/devices/${await unlinked.getDeviceId()}`).expect(204);
   return { remaining, unlinked };
+}
+
+async function getStoredBytes(installHash: string) {
+  const group = await server.db
+    .selectFrom('sync_groups')
+    .select('stored_bytes')
+    .where('id', '=', await findOwnerId(server.db, installHash))
+    .executeTakeFirstOrThrow();
+  return group.stored_bytes;
 }
 
 describe('link codes', () => {
@@ -41,6 +56,43 @@ describe('link codes', () => {
     await guest.redeem(await host.createCode('link'));
 
     expect(await host.pullValues()).toEqual([null]);
+  });
+
+  it("sends the redeemer's plays to a device that was up to date", async () => {
+    const [host, guest] = [createSyncClient(server), createSyncClient(server)];
+    const play = buildPlay();
+    await host.push(buildPlays(3));
+    await guest.push([play]);
+    const { cursor } = await host.pull();
+
+    await guest.redeem(await host.createCode('link'));
+
+    expect((await host.pull({ since: cursor })).records).toEqual([play]);
+  });
+
+  it('keeps the later time of a setting that both groups have', async () => {
+    const [host, guest] = [createSyncClient(server), createSyncClient(server)];
+    const laterSetting = buildSetting('mode', 'cd', '2026-03-01T10:00:00.000Z');
+    await host.push([buildSetting('mode', 'cd', '2026-03-01T09:00:00.000Z')]);
+    await guest.push([laterSetting]);
+
+    await guest.redeem(await host.createCode('link'));
+
+    expect((await host.pull()).records).toEqual([laterSetting]);
+  });
+
+  it('counts the storage of a play that both groups have once', async () => {
+    const [host, guest, reference] = [1, 2, 3].map(() => createSyncClient(server));
+    const plays = [buildPlay(), buildPlay({ albumTitle: '東京' })];
+    await host.push([{ ...plays[0], updatedAt: '2026-03-01T09:00:00.000Z' }]);
+    await guest.push(plays);
+    await reference.push(plays);
+
+    await guest.redeem(await host.createCode('link'));
+
+    expect(await getStoredBytes(host.http.installHash)).toBe(
+      await getStoredBytes(reference.http.installHash),
+    );
   });
 
   it("restarts the download of a device that moved with the redeemer's group", async () => {

@@ -7,8 +7,8 @@ import { saveDeviceProfile } from './device-service.ts';
 import { consumeGuess, refundGuess, type SyncContext } from './limits.ts';
 import { ensureGroup, withCallerGroup, withLockedGroups } from './membership.ts';
 import { ensureOwnerId } from './owners.ts';
-import { listRecords, writeRecords } from './record-repository.ts';
-import { MAX_RECORDS_PER_PAGE, type LinkCode, type RedeemRequest } from './schemas.ts';
+import { mergeGroupRecords } from './record-repository.ts';
+import type { LinkCode, RedeemRequest } from './schemas.ts';
 import type { CodeKind } from './tables.ts';
 
 export const LINK_CODE_LIFETIME_SECONDS = 600;
@@ -52,13 +52,7 @@ export function createRecoveryCode(context: SyncContext, caller: Caller): Promis
 
 /** Moves everything of one locked group into another, and deletes the first. */
 async function mergeGroups(trx: Database, fromGroupId: string, toGroupId: string): Promise<void> {
-  let records = await listRecords(trx, fromGroupId, 0, MAX_RECORDS_PER_PAGE);
-  while (records.length > 0) {
-    await writeRecords(trx, toGroupId, records);
-    const { sequence } = records[records.length - 1];
-    records = await listRecords(trx, fromGroupId, sequence, MAX_RECORDS_PER_PAGE);
-  }
-
+  await mergeGroupRecords(trx, fromGroupId, toGroupId);
   await transferEnrollments(trx, fromGroupId, toGroupId);
   await trx
     .updateTable('sync_devices')

@@ -1,6 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { getRecordId, mergeBatch, type RecordVersion, type StoredRecord } from './merge-record.ts';
+import { MAX_RECORDS_PER_PAGE } from './schemas.ts';
 import type { SyncTables } from './tables.ts';
 
 /** What a row and its index entries take besides the key and the value. */
@@ -108,4 +109,56 @@ export async function writeRecords(
     .returning('stored_bytes')
     .executeTakeFirstOrThrow();
   return { superseded, addedBytes, groupBytes: Number(group.stored_bytes) };
+}
+
+/** Copies the records that only `fromGroupId` has. Two equal values keep the later time. */
+async function copyMissingRecords(
+  trx: Database,
+  fromGroupId: string,
+  toGroupId: string,
+): Promise<void> {
+  const sequenceOffset = await findLastSequence(trx, toGroupId);
+  const lastSequence = sequenceOffset + (await findLastSequence(trx, fromGroupId));
+  await sql`
+    with written as (
+      insert into sync_records as stored (group_id, kind, key, sequence, value, updated_at)
+      select ${toGroupId}, kind, key, sequence + ${sequenceOffset}, value, updated_at
+      from sync_records where group_id = ${fromGroupId}
+      on conflict (group_id, kind, key) do update set updated_at = excluded.updated_at
+      where stored.value = excluded.value and stored.updated_at < excluded.updated_at
+      returning sequence, ${ROW_OVERHEAD_BYTES} + octet_length(key) + octet_length(value) as byte_count
+    )
+    update sync_groups
+    set last_sequence = ${lastSequence}, stored_bytes = stored_bytes + (
+      select coalesce(sum(byte_count), 0) from written where sequence > ${sequenceOffset}
+    )
+    where id = ${toGroupId}`.execute(trx);
+}
+
+/** Lists the records of `fromGroupId` that have another value in `toGroupId`. */
+async function listConflicts(
+  trx: Database,
+  fromGroupId: string,
+  toGroupId: string,
+): Promise<StoredRecord[]> {
+  const { rows } = await sql<Selectable<SyncTables['sync_records']>>`
+    select * from sync_records as incoming
+    where group_id = ${fromGroupId} and value <> (
+      select value from sync_records
+      where group_id = ${toGroupId} and kind = incoming.kind and key = incoming.key
+    )`.execute(trx);
+  return rows.map(toStoredRecord);
+}
+
+/** Merges all records of one locked group into another. Only conflicts pass through this process. */
+export async function mergeGroupRecords(
+  trx: Database,
+  fromGroupId: string,
+  toGroupId: string,
+): Promise<void> {
+  const conflicts = await listConflicts(trx, fromGroupId, toGroupId);
+  for (let start = 0; start < conflicts.length; start += MAX_RECORDS_PER_PAGE) {
+    await writeRecords(trx, toGroupId, conflicts.slice(start, start + MAX_RECORDS_PER_PAGE));
+  }
+  await copyMissingRecords(trx, fromGroupId, toGroupId);
 }
