@@ -1,6 +1,7 @@
 import type { CanvasKit, Image, RuntimeEffect, Shader, Surface } from 'canvaskit-wasm';
 
 import { FRAME_TEXTURE, type Graphics, type PassInput, type Size } from './graphics';
+import { createSurfacePool } from './surface-pool';
 
 export interface CanvasKitGraphics extends Graphics {
   /** Returns `FRAME_TEXTURE` as an image, which the caller deletes. */
@@ -13,7 +14,7 @@ export function createCanvasKitGraphics(
   createSurface: (size: Size) => Surface | null,
 ): CanvasKitGraphics {
   const effects = new Map<string, RuntimeEffect>();
-  const surfaces = new Map<string, Surface>();
+  const surfaces = createSurfacePool(createSurface);
 
   function getEffect(shader: string): RuntimeEffect {
     let compilerMessage = '';
@@ -25,25 +26,8 @@ export function createCanvasKitGraphics(
     return effect;
   }
 
-  function deleteTexture(name: string): void {
-    surfaces.get(name)?.dispose();
-    surfaces.delete(name);
-  }
-
-  function ensureSurface(name: string, size: Size): Surface {
-    const existing = surfaces.get(name);
-    if (existing?.width() === size.width && existing.height() === size.height) return existing;
-    deleteTexture(name);
-    const surface = createSurface(size);
-    if (surface === null) throw new Error(`Cannot create a ${size.width}x${size.height} surface`);
-    surfaces.set(name, surface);
-    return surface;
-  }
-
   function snapshotTexture(name: string): Image {
-    const surface = surfaces.get(name);
-    if (surface === undefined) throw new Error(`Texture "${name}" has not been drawn`);
-    return surface.makeImageSnapshot();
+    return surfaces.getSurface(name).makeImageSnapshot();
   }
 
   function createInputShader({ texture, isCubic }: PassInput): Shader {
@@ -60,7 +44,7 @@ export function createCanvasKitGraphics(
 
   return {
     drawPass({ shader, uniforms, inputs, output, size, opacity }) {
-      const surface = ensureSurface(output, size);
+      const surface = surfaces.ensureSurface(output, size);
       const effect = getEffect(shader);
       const children = inputs.map(createInputShader);
       const passShader = effect.makeShaderWithChildren(uniforms, children);
@@ -71,9 +55,12 @@ export function createCanvasKitGraphics(
       [paint, passShader, ...children].forEach((resource) => resource.delete());
     },
     uploadTexture(name, pixels, size) {
-      ensureSurface(name, size).getCanvas().writePixels(pixels, size.width, size.height, 0, 0);
+      surfaces
+        .ensureSurface(name, size)
+        .getCanvas()
+        .writePixels(pixels, size.width, size.height, 0, 0);
     },
-    deleteTexture,
+    deleteTexture: surfaces.deleteSurface,
     snapshotFrame: () => snapshotTexture(FRAME_TEXTURE),
     encodeFrame() {
       const image = snapshotTexture(FRAME_TEXTURE);
@@ -83,7 +70,7 @@ export function createCanvasKitGraphics(
       return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
     },
     dispose() {
-      [...surfaces.keys()].forEach(deleteTexture);
+      surfaces.dispose();
       effects.forEach((effect) => effect.delete());
       effects.clear();
     },

@@ -8,10 +8,10 @@ import {
   type SkImage,
   type SkRuntimeEffect,
   type SkShader,
-  type SkSurface,
 } from '@shopify/react-native-skia';
 
-import { FRAME_TEXTURE, type Graphics, type PassInput, type Size } from './graphics';
+import { FRAME_TEXTURE, type Graphics, type PassInput } from './graphics';
+import { createSurfacePool } from './surface-pool';
 
 const BYTES_PER_PIXEL = 4;
 
@@ -27,7 +27,9 @@ export interface SkiaGraphics extends Graphics {
 export function createSkiaGraphics(): SkiaGraphics {
   'worklet';
   const effects = new Map<string, SkRuntimeEffect>();
-  const surfaces = new Map<string, SkSurface>();
+  const surfaces = createSurfacePool(({ width, height }) =>
+    Skia.Surface.MakeOffscreen(width, height),
+  );
   let presentedImage: SkImage | undefined;
 
   function getEffect(shader: string): SkRuntimeEffect {
@@ -37,29 +39,8 @@ export function createSkiaGraphics(): SkiaGraphics {
     return effect;
   }
 
-  function deleteTexture(name: string): void {
-    surfaces.get(name)?.dispose();
-    surfaces.delete(name);
-  }
-
-  function ensureSurface(name: string, size: Size): SkSurface {
-    const existing = surfaces.get(name);
-    if (existing?.width() === size.width && existing.height() === size.height) return existing;
-    deleteTexture(name);
-    const surface = Skia.Surface.MakeOffscreen(size.width, size.height);
-    if (surface === null) throw new Error(`Cannot create a ${size.width}x${size.height} surface`);
-    surfaces.set(name, surface);
-    return surface;
-  }
-
-  function getSurface(name: string): SkSurface {
-    const surface = surfaces.get(name);
-    if (surface === undefined) throw new Error(`Texture "${name}" has not been drawn`);
-    return surface;
-  }
-
   function createInputShader({ texture, isCubic }: PassInput): SkShader {
-    const image = getSurface(texture).makeImageSnapshot();
+    const image = surfaces.getSurface(texture).makeImageSnapshot();
     const { Clamp } = TileMode;
     const matrix = Skia.Matrix([1 / image.width(), 0, 0, 0, 1 / image.height(), 0, 0, 0, 1]);
     const shader = isCubic
@@ -71,7 +52,7 @@ export function createSkiaGraphics(): SkiaGraphics {
 
   return {
     drawPass({ shader, uniforms, inputs, output, size, opacity }) {
-      const surface = ensureSurface(output, size);
+      const surface = surfaces.ensureSurface(output, size);
       const effect = getEffect(shader);
       const children = inputs.map(createInputShader);
       const passShader = effect.makeShaderWithChildren(uniforms, children);
@@ -87,19 +68,19 @@ export function createSkiaGraphics(): SkiaGraphics {
       const info = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
       const image = Skia.Image.MakeImage(info, data, BYTES_PER_PIXEL * size.width);
       if (image === null) throw new Error(`Cannot create a ${size.width}x${size.height} image`);
-      ensureSurface(name, size).getCanvas().drawImage(image, 0, 0);
+      surfaces.ensureSurface(name, size).getCanvas().drawImage(image, 0, 0);
       image.dispose();
       data.dispose();
     },
-    deleteTexture,
+    deleteTexture: surfaces.deleteSurface,
     presentFrame() {
-      const surface = getSurface(FRAME_TEXTURE);
+      const surface = surfaces.getSurface(FRAME_TEXTURE);
       surface.flush();
       presentedImage = surface.makeImageSnapshot(undefined, presentedImage);
       return presentedImage;
     },
     encodeFrame() {
-      const surface = getSurface(FRAME_TEXTURE);
+      const surface = surfaces.getSurface(FRAME_TEXTURE);
       surface.flush();
       const image = surface.makeImageSnapshot();
       const base64 = image.encodeToBase64();
@@ -108,7 +89,7 @@ export function createSkiaGraphics(): SkiaGraphics {
     },
     // `presentedImage` is left to the garbage collector, since a view may still be drawing it.
     dispose() {
-      Array.from(surfaces.keys()).forEach(deleteTexture);
+      surfaces.dispose();
       effects.forEach((effect) => effect.dispose());
       effects.clear();
     },
