@@ -210,6 +210,13 @@ describe('without Discogs', () => {
     ]);
   });
 
+  it('keeps apart the sides of two imported discs that both start at A', async () => {
+    const { client, db } = await startServerForTest({ config });
+    const albumId = await indexAlbum(db, {}, [...INDEXED_TRACKS, ...INDEXED_TRACKS]);
+    const { sides } = albumSchema.parse((await client.get(`/albums/${albumId}`)).body);
+    expect(sides.map(({ label }) => label)).toEqual(['A', 'B', 'A (2)', 'B (2)']);
+  });
+
   it('splits an imported album without positions at the midpoint', async () => {
     const { client, db } = await startServerForTest({ config });
     const tracks = [600, 200, 200, 200].map((seconds) => ({

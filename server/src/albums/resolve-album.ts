@@ -33,7 +33,8 @@ export interface ResolvedAlbum {
   release: DiscogsRelease | null;
   /** The viewer's indexed copies of this album, their own first. */
   catalogAlbums: CatalogAlbum[];
-  hasDiscogsFailed: boolean;
+  /** Set when the catalog's tracks stand in for a pressing that Discogs failed to deliver. */
+  discogsError: UpstreamError | null;
   fetchedAt: Date;
 }
 
@@ -114,7 +115,7 @@ async function findRelease(
 
 function resolveFromCatalog(
   catalogAlbums: CatalogAlbum[],
-  hasDiscogsFailed: boolean,
+  discogsError: UpstreamError | null,
   fetchedAt: Date,
 ): ResolvedAlbum {
   // An enrollment can hold a single side, so the most complete copy gives the layout.
@@ -130,7 +131,7 @@ function resolveFromCatalog(
     tracks: getCatalogTracks(album),
     release: null,
     catalogAlbums,
-    hasDiscogsFailed,
+    discogsError,
     fetchedAt,
   };
 }
@@ -148,13 +149,13 @@ export async function resolveAlbum(
     if (requestedAlbums.length === 0 || result.failure.kind === 'deferred') throw result;
     const hasFailed = result.failure.kind !== 'disabled';
     if (hasFailed) logger.warn({ albumId, reason: result.message }, 'Using the catalog layout');
-    return resolveFromCatalog(requestedAlbums, hasFailed, clock.now());
+    return resolveFromCatalog(requestedAlbums, hasFailed ? result : null, clock.now());
   }
 
   const release = result?.value;
   const tracks = release ? getReleaseTracklist(release).tracks : [];
   if (!release || tracks.length === 0) {
-    if (requestedAlbums.length > 0) return resolveFromCatalog(requestedAlbums, false, clock.now());
+    if (requestedAlbums.length > 0) return resolveFromCatalog(requestedAlbums, null, clock.now());
     if (!release) throw createNotFoundError(albumId);
     throw new UpstreamError({ kind: 'failed', message: `Discogs lists no tracks for ${albumId}.` });
   }
@@ -173,7 +174,7 @@ export async function resolveAlbum(
     tracks,
     release,
     catalogAlbums,
-    hasDiscogsFailed: false,
+    discogsError: null,
     fetchedAt: result.fetchedAt,
   };
 }

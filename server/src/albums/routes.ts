@@ -13,7 +13,7 @@ import {
   searchQuerySchema,
   trackCountSchema,
 } from './schemas.ts';
-import { getAlbum } from './service.ts';
+import { buildAlbum } from './service.ts';
 
 export const ALBUM_ERROR_DESCRIPTIONS = {
   404: 'No album that this install can see has this id.',
@@ -47,7 +47,8 @@ export function createAlbumsRoutes(context: Context): Route[] {
       errors: ALBUM_ERROR_DESCRIPTIONS,
       async handle({ params, installHash }) {
         const ownerId = await findOwnerId(db, installHash);
-        return getAlbum(context, { albumId: params.id, ownerId, priority: 'playing' });
+        const request = { albumId: params.id, ownerId, priority: 'playing' } as const;
+        return buildAlbum(context, await resolveAlbum(context, request));
       },
     }),
     defineRoute({

@@ -7,7 +7,7 @@ import { resolveDurations } from './durations.ts';
 import { describeFormats, getRpm, parseCatalogNo } from './formats.ts';
 import { cleanName } from './names.ts';
 import { createReleaseAttribution, getCoverUrl } from './release.ts';
-import { resolveAlbum, type AlbumRequest, type ResolvedAlbum } from './resolve-album.ts';
+import type { ResolvedAlbum } from './resolve-album.ts';
 import type { Album } from './schemas.ts';
 import { layoutSides } from './tracklist/layout-sides.ts';
 
@@ -40,8 +40,8 @@ export async function getAlbumArt(
   };
 }
 
-export async function getAlbum(context: Context, request: AlbumRequest): Promise<Album> {
-  const album = await resolveAlbum(context, request);
+/** Adds durations, sides and artwork to `album`. */
+export async function buildAlbum(context: Context, album: ResolvedAlbum): Promise<Album> {
   const [tracks, art] = await Promise.all([
     resolveDurations(context, album),
     getAlbumArt(context, album),

@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { startAlbumServer, type AlbumServer } from '../../test/albums/album-server.ts';
+import { indexAlbum, startAlbumServer, type AlbumServer } from '../../test/albums/album-server.ts';
 import { createRelease, createRows } from '../../test/albums/factories.ts';
+import { startServerForTest } from '../../test/albums/start-for-test.ts';
 import {
   createEnrollmentClient,
   TRACK_DURATION_MS,
@@ -8,6 +9,8 @@ import {
   type EnrollmentClient,
 } from '../../test/enrollments/enrollment-client.ts';
 import type { Album } from '../albums/schemas.ts';
+import type { Config } from '../config.ts';
+import { DISCOGS_TTL_MS } from '../upstream/discogs-client.ts';
 
 const PRESSING_ID = 'release-10';
 
@@ -103,6 +106,46 @@ describe('a learned side', () => {
     const client = createEnrollmentClient(server);
     await Promise.all([1, 2].map(() => client.upload(PRESSING_ID, { 1: 'red' }).expect(200)));
     expect(await client.list()).toMatchObject({ enrollments: [{}], usedMs: TRACK_DURATION_MS });
+  });
+});
+
+describe('while Discogs fails', () => {
+  /** The pressing has two tracks on side A. Its import lacks the first one. */
+  async function startServerWithImport(config?: Partial<Config>) {
+    const ownServer = await startServerForTest({ releases: [createRelease()], config });
+    await indexAlbum(ownServer.db, { discogsReleaseId: 10 }, [
+      { title: 'Song A2', durationMs: 240_000 },
+      { title: 'Song B1', durationMs: 300_000 },
+    ]);
+    const failDiscogs = () => ownServer.discogs.intercept('/', (response) => response.destroy());
+    return { ...ownServer, failDiscogs, client: createEnrollmentClient(ownServer) };
+  }
+
+  it("the first side of an imported pressing is not stored in the import's track order", async () => {
+    const { client, discogs, failDiscogs } = await startServerWithImport();
+    failDiscogs();
+    await client.upload(PRESSING_ID, { 1: 'red' }).expect(502);
+    discogs.restore();
+    await client.upload(PRESSING_ID, { 1: 'red' }).expect(200);
+    expect((await client.recognize('red')).body.trackTitle).toBe('Song A1');
+  });
+
+  it("a refused upload uses none of the address's daily limit", async () => {
+    const { client, discogs, failDiscogs } = await startServerWithImport({
+      enrollmentDailyLimitMsPerIp: 600_000,
+    });
+    failDiscogs();
+    await client.upload(PRESSING_ID, { 1: 'red' }).expect(502);
+    discogs.restore();
+    await client.upload(PRESSING_ID, { 1: 'red' }).expect(200);
+  });
+
+  it('a later side is stored', async () => {
+    const { client, clock, failDiscogs } = await startServerWithImport();
+    await client.upload(PRESSING_ID, { 1: 'red' }).expect(200);
+    clock.advance(DISCOGS_TTL_MS);
+    failDiscogs();
+    await client.upload(PRESSING_ID, { 3: 'blue' }).expect(200);
   });
 });
 

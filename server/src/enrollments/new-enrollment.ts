@@ -11,6 +11,13 @@ const UNKNOWN_DURATION_MS = 0;
 /** Printed durations are not copied, because the catalog's durations count as measured. */
 export function describePressing(album: Album, pressingId: string): NewEnrollment {
   const { title, artist, year, label, catalogNo } = album;
+  const tracks = album.sides.flatMap((side) =>
+    side.tracks.map((track) => ({
+      ...track,
+      sideLabel: side.label,
+      durationMs: UNKNOWN_DURATION_MS,
+    })),
+  );
   return {
     pressingId,
     album: {
@@ -23,13 +30,7 @@ export function describePressing(album: Album, pressingId: string): NewEnrollmen
       discogsMasterId: parseDiscogsId(album.id, 'master'),
       artworkId: getArtworkIdFromPath(album.artUrl),
     },
-    tracks: album.sides.flatMap((side) =>
-      side.tracks.map((track) => ({
-        ...track,
-        sideLabel: side.label,
-        durationMs: UNKNOWN_DURATION_MS,
-      })),
-    ),
+    tracks: tracks.toSorted((first, second) => first.position - second.position),
   };
 }
 

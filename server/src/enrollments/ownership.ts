@@ -1,7 +1,8 @@
 import type { Database } from '../db/database.ts';
 import { removeRecordings, transferRecordings } from '../recognition/index.ts';
 import {
-  listEnrollments,
+  findEnrollments,
+  listRepeatedPressingIds,
   removeEnrollment,
   updateTrack,
   type StoredEnrollment,
@@ -37,11 +38,9 @@ export async function transferEnrollments(
     .execute();
   await transferRecordings(trx, fromOwnerId, toOwnerId);
 
-  const newestByPressing = new Map<string, StoredEnrollment>();
-  for (const enrollment of await listEnrollments(trx, toOwnerId)) {
-    const newest = newestByPressing.get(enrollment.pressingId);
-    if (newest) await mergeEnrollments(trx, newest, enrollment);
-    else newestByPressing.set(enrollment.pressingId, enrollment);
+  for (const pressingId of await listRepeatedPressingIds(trx, toOwnerId)) {
+    const [newest, ...duplicates] = await findEnrollments(trx, toOwnerId, { pressingId });
+    for (const duplicate of duplicates) await mergeEnrollments(trx, newest, duplicate);
   }
 }
 

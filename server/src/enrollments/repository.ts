@@ -20,12 +20,6 @@ export interface StoredTrack {
 export interface StoredEnrollment {
   id: string;
   pressingId: string;
-  title: string;
-  artist: string;
-  year: number | null;
-  artworkId: string | null;
-  sideLabels: string[];
-  updatedAt: Date;
   tracks: StoredTrack[];
 }
 
@@ -37,23 +31,17 @@ export interface NewEnrollment {
 }
 
 /** The most recently changed first. */
-export function listEnrollments(
+export function findEnrollments(
   db: Database,
   ownerId: string,
-  filter: { id?: string; pressingId?: string } = {},
+  filter: { id: string } | { pressingId: string },
 ): Promise<StoredEnrollment[]> {
-  let query = db
+  return db
     .selectFrom('enrollments')
     .innerJoin('catalog_albums as album', 'album.id', 'enrollments.album_id')
     .select((eb) => [
       'album.id',
       'pressing_id as pressingId',
-      'title',
-      'artist',
-      'year',
-      'artwork_id as artworkId',
-      'side_labels as sideLabels',
-      'updated_at as updatedAt',
       jsonArrayFrom(
         eb
           .selectFrom('catalog_tracks')
@@ -62,10 +50,25 @@ export function listEnrollments(
           .orderBy('position'),
       ).as('tracks'),
     ])
-    .where('owner_id', '=', ownerId);
-  if (filter.id) query = query.where('album.id', '=', filter.id);
-  if (filter.pressingId) query = query.where('pressing_id', '=', filter.pressingId);
-  return query.orderBy('updated_at', 'desc').orderBy('album.id').execute();
+    .where('owner_id', '=', ownerId)
+    .where((eb) =>
+      'id' in filter ? eb('album.id', '=', filter.id) : eb('pressing_id', '=', filter.pressingId),
+    )
+    .orderBy('updated_at', 'desc')
+    .orderBy('album.id')
+    .execute();
+}
+
+export async function listRepeatedPressingIds(db: Database, ownerId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('enrollments')
+    .innerJoin('catalog_albums', 'id', 'album_id')
+    .select('pressing_id')
+    .where('owner_id', '=', ownerId)
+    .groupBy('pressing_id')
+    .having((eb) => eb.fn.countAll(), '>', 1)
+    .execute();
+  return rows.map((row) => row.pressing_id);
 }
 
 /** Stores an album none of whose tracks is learned yet. */
@@ -90,7 +93,7 @@ export async function insertEnrollment(
       updated_at: now,
     })
     .execute();
-  const [enrollment] = await listEnrollments(trx, ownerId, { id });
+  const [enrollment] = await findEnrollments(trx, ownerId, { id });
   return enrollment;
 }
 

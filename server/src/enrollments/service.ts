@@ -1,6 +1,6 @@
-import { getAlbum } from '../albums/service.ts';
+import { resolveAlbum } from '../albums/resolve-album.ts';
+import { buildAlbum } from '../albums/service.ts';
 import { sumDurations } from '../albums/tracklist/duration.ts';
-import { getArtworkPath } from '../artwork/repository.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../db/database.ts';
 import { HttpError } from '../http/errors.ts';
@@ -15,9 +15,9 @@ import {
 import { describePressing, describeTypedAlbum } from './new-enrollment.ts';
 import { parseTracks, type LearnedTrack } from './references.ts';
 import {
+  findEnrollments,
   getRecordingIds,
   insertEnrollment,
-  listEnrollments,
   removeEnrollment,
   setUpdatedAt,
   updateTrack,
@@ -25,34 +25,14 @@ import {
   type StoredTrack,
 } from './repository.ts';
 import type { Enrollment, EnrollmentList, SideUpload, TypedAlbum } from './schemas.ts';
-
-const isLearned = (track: StoredTrack): boolean => track.recordingId !== null;
-
-function formatEnrollment(enrollment: StoredEnrollment): Enrollment {
-  const { id, pressingId, title, artist, year, sideLabels, tracks } = enrollment;
-  return {
-    id,
-    pressingId,
-    title,
-    artist,
-    year,
-    thumbnailUrl: getArtworkPath(enrollment.artworkId, 'thumbnail'),
-    sides: [...new Set(sideLabels)].map((label) => {
-      const sideTracks = tracks.filter((_, index) => sideLabels[index] === label);
-      const learnedTrackCount = sideTracks.filter(isLearned).length;
-      return { label, trackCount: sideTracks.length, learnedTrackCount };
-    }),
-    learnedDurationMs: sumDurations(tracks.filter(isLearned)),
-    updatedAt: enrollment.updatedAt.toISOString(),
-  };
-}
+import { listEnrollmentSummaries } from './summaries.ts';
 
 export async function getEnrollmentList(
   { db, config }: Context,
   installHash: string,
 ): Promise<EnrollmentList> {
   const ownerId = await findOwnerId(db, installHash);
-  const enrollments = (ownerId ? await listEnrollments(db, ownerId) : []).map(formatEnrollment);
+  const enrollments = ownerId ? await listEnrollmentSummaries(db, ownerId) : [];
   const usedMs = enrollments.reduce((sum, { learnedDurationMs }) => sum + learnedDurationMs, 0);
   return { enrollments, usedMs, limitMs: config.enrollmentLimitMs };
 }
@@ -67,7 +47,9 @@ export async function createTypedAlbum(
     const ownerId = await lockOwnerId(trx, caller.installHash);
     await requireRoomForAlbum(trx, ownerId);
     const now = context.clock.now();
-    return formatEnrollment(await insertEnrollment(trx, ownerId, describeTypedAlbum(album), now));
+    const { id } = await insertEnrollment(trx, ownerId, describeTypedAlbum(album), now);
+    const [summary] = await listEnrollmentSummaries(trx, ownerId, id);
+    return summary;
   });
 }
 
@@ -86,7 +68,7 @@ async function replaceTracks(
 ): Promise<void> {
   const replacedTracks = tracks
     .map(({ position }) => findTrack(enrollment, position))
-    .filter(isLearned);
+    .filter(({ recordingId }) => recordingId !== null);
   const addedMs = sumDurations(tracks) - sumDurations(replacedTracks);
   await requireRoomForRecordings(context, trx, ownerId, addedMs);
 
@@ -108,18 +90,20 @@ export async function saveSide(
   const { db, clock } = context;
   const tracks = parseTracks(upload);
   // The lookup may wait for Discogs, so it comes before the transaction and its lock.
-  const album = await getAlbum(context, {
+  const resolvedAlbum = await resolveAlbum(context, {
     albumId: upload.pressingId,
     ownerId: await findOwnerId(db, caller.installHash),
     priority: 'playing',
   });
+  const album = await buildAlbum(context, resolvedAlbum);
   const pressingId = album.sourceId === null ? album.id : `release-${album.sourceId}`;
-  await consumeAddressAllowance(context, caller, sumDurations(tracks));
 
   return db.transaction().execute(async (trx) => {
     const ownerId = await lockOwnerId(trx, caller.installHash);
-    let [enrollment] = await listEnrollments(trx, ownerId, { pressingId });
+    let [enrollment] = await findEnrollments(trx, ownerId, { pressingId });
     if (!enrollment) {
+      // The uploaded positions count the pressing's tracks, which an import can order differently.
+      if (resolvedAlbum.discogsError) throw resolvedAlbum.discogsError;
       await requireRoomForAlbum(trx, ownerId);
       enrollment = await insertEnrollment(
         trx,
@@ -128,9 +112,11 @@ export async function saveSide(
         clock.now(),
       );
     }
+    // In the transaction, so that the app's retries of a failed upload use no allowance.
+    await consumeAddressAllowance({ ...context, db: trx }, caller, sumDurations(tracks));
     await replaceTracks(context, trx, { ownerId, enrollment }, tracks);
-    const [savedEnrollment] = await listEnrollments(trx, ownerId, { id: enrollment.id });
-    return formatEnrollment(savedEnrollment);
+    const [summary] = await listEnrollmentSummaries(trx, ownerId, enrollment.id);
+    return summary;
   });
 }
 
@@ -141,7 +127,7 @@ export async function deleteEnrollment(
 ): Promise<void> {
   await db.transaction().execute(async (trx) => {
     const ownerId = await lockOwnerId(trx, installHash);
-    const [enrollment] = await listEnrollments(trx, ownerId, { id });
+    const [enrollment] = await findEnrollments(trx, ownerId, { id });
     // The error also rolls back a sync group that the lock created.
     if (!enrollment)
       throw new HttpError(404, 'enrollment_not_found', `No enrollment has the id ${id}.`);

@@ -52,7 +52,7 @@ export async function getLinerNotes(context: Context, request: AlbumRequest): Pr
       ...(storySource ? [createWikipediaAttribution(storySource)] : []),
     ],
     unavailableSources: [
-      ...(album.hasDiscogsFailed ? (['discogs'] as const) : []),
+      ...(album.discogsError ? (['discogs'] as const) : []),
       ...(isComplete ? [] : (['wikipedia'] as const)),
     ],
     fetchedAt: album.fetchedAt.toISOString(),

@@ -1,12 +1,12 @@
 import type { LocatedGroup } from './playable-groups.ts';
-import { getSideLabel, isSideTitle } from './position.ts';
+import { getSideLabel, isSideTitle, type Position } from './position.ts';
 
 /** A box set whose second disc restarts at A or A1 gets "A (2)". */
-function getPrintedLabels(located: LocatedGroup[]): string[] | null {
-  if (located.some(({ location }) => !location?.side)) return null;
+export function getPrintedLabels(locations: (Position | null)[]): string[] | null {
+  if (locations.some((location) => !location?.side)) return null;
   const sides = new Map<string, { useCount: number; numbers: Set<number> }>();
   let previousSide = '';
-  return located.map(({ location }) => {
+  return locations.map((location) => {
     const label = location?.side ?? '';
     const number = location?.number ?? 1;
     const side = sides.get(label) ?? { useCount: 1, numbers: new Set() };
@@ -45,6 +45,8 @@ function getRestartLabels(located: LocatedGroup[], recordCount: number): string[
 /** Returns each group's side, or null when the tracklist does not tell the sides. */
 export function getSideLabels(located: LocatedGroup[], recordCount: number): string[] | null {
   return (
-    getPrintedLabels(located) ?? getHeadingLabels(located) ?? getRestartLabels(located, recordCount)
+    getPrintedLabels(located.map(({ location }) => location)) ??
+    getHeadingLabels(located) ??
+    getRestartLabels(located, recordCount)
   );
 }
