@@ -70,7 +70,7 @@ export function createDeviceRoutes(context: SyncContext): Route[] {
       method: 'post',
       path: '/sync/redemptions',
       operationId: 'redeemCode',
-      summary: "Merge this install's group into the group of a link code or a recovery code",
+      summary: "Merge this install's group with the group of a link code or a recovery code",
       body: redeemRequestSchema,
       errors: {
         404: 'The code is unknown, expired or used.',

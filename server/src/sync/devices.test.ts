@@ -70,6 +70,17 @@ describe('link codes', () => {
     expect((await host.pull({ since: cursor })).records).toEqual([play]);
   });
 
+  it("sends a larger redeemer's plays to a device that was up to date", async () => {
+    const [host, guest] = [createSyncClient(server), createSyncClient(server)];
+    await host.push([buildPlay()]);
+    await guest.push(buildPlays(3));
+    const { cursor } = await host.pull();
+
+    await guest.redeem(await host.createCode('link'));
+
+    expect((await host.pull({ since: cursor })).records).toHaveLength(4);
+  });
+
   it('keeps the later time of a setting that both groups have', async () => {
     const [host, guest] = [createSyncClient(server), createSyncClient(server)];
     const laterSetting = buildSetting('mode', 'cd', '2026-03-01T10:00:00.000Z');
@@ -83,10 +94,11 @@ describe('link codes', () => {
 
   it('counts the storage of a play that both groups have once', async () => {
     const [host, guest, reference] = [1, 2, 3].map(() => createSyncClient(server));
-    const plays = [buildPlay(), buildPlay({ albumTitle: '東京' })];
-    await host.push([{ ...plays[0], updatedAt: '2026-03-01T09:00:00.000Z' }]);
-    await guest.push(plays);
-    await reference.push(plays);
+    const [sharedPlay, ...hostPlays] = buildPlays(3);
+    const guestPlay = buildPlay({ albumTitle: '東京' });
+    await host.push([{ ...sharedPlay, updatedAt: '2026-03-01T09:00:00.000Z' }, ...hostPlays]);
+    await guest.push([sharedPlay, guestPlay]);
+    await reference.push([sharedPlay, guestPlay, ...hostPlays]);
 
     await guest.redeem(await host.createCode('link'));
 

@@ -1,13 +1,11 @@
-import type { Database } from '../db/database.ts';
-import { transferEnrollments } from '../enrollments/ownership.ts';
 import { HttpError } from '../http/errors.ts';
 import type { Caller } from './caller.ts';
 import { generateCode, hashCode, hasLinkCodeLength } from './codes.ts';
 import { saveDeviceProfile } from './device-service.ts';
 import { consumeGuess, refundGuess, type SyncContext } from './limits.ts';
 import { ensureGroup, withCallerGroup, withLockedGroups } from './membership.ts';
+import { mergeGroups } from './merge-groups.ts';
 import { ensureOwnerId } from './owners.ts';
-import { mergeGroupRecords } from './record-repository.ts';
 import type { LinkCode, RedeemRequest } from './schemas.ts';
 import type { CodeKind } from './tables.ts';
 
@@ -50,24 +48,6 @@ export function createRecoveryCode(context: SyncContext, caller: Caller): Promis
   return replaceCode(context, caller, 'recovery', null);
 }
 
-/** Moves everything of one locked group into another, and deletes the first. */
-async function mergeGroups(trx: Database, fromGroupId: string, toGroupId: string): Promise<void> {
-  await mergeGroupRecords(trx, fromGroupId, toGroupId);
-  await transferEnrollments(trx, fromGroupId, toGroupId);
-  await trx
-    .updateTable('sync_devices')
-    .set({ group_id: toGroupId })
-    .where('group_id', '=', fromGroupId)
-    .execute();
-  await trx
-    .updateTable('sync_codes')
-    .set({ group_id: toGroupId })
-    .where('group_id', '=', fromGroupId)
-    .where('kind', '=', 'recovery')
-    .execute();
-  await trx.deleteFrom('sync_groups').where('id', '=', fromGroupId).execute();
-}
-
 async function getCodeGroupId({ db, clock }: SyncContext, codeHash: string): Promise<string> {
   const code = await db
     .selectFrom('sync_codes')
@@ -79,7 +59,7 @@ async function getCodeGroupId({ db, clock }: SyncContext, codeHash: string): Pro
   return code.group_id;
 }
 
-/** Merges the caller's group into the code's group. Spends a link code; keeps a recovery code. */
+/** Merges the caller's group with the code's group. Spends a link code; keeps a recovery code. */
 export async function redeemCode(
   context: SyncContext,
   caller: Caller,
