@@ -3,14 +3,21 @@ import { expect, it } from 'vitest';
 import { readAudioFile } from './audio-file.ts';
 import { fingerprintFile } from './fingerprint-worker.ts';
 
-// Each file holds 2 s of a generated fixture track.
+const AUDIO_DIRECTORY = path.join(import.meta.dirname, '../../../test/catalog/audio');
+
+// Each tagged file holds 2 s of a generated fixture track.
 const readSample = (extension: string) =>
-  readAudioFile(path.join(import.meta.dirname, `../../../test/catalog/audio/tagged.${extension}`));
+  readAudioFile(path.join(AUDIO_DIRECTORY, `tagged.${extension}`));
 const EXTENSIONS = ['flac', 'mp3', 'm4a', 'ogg', 'opus'];
 
 it.each(EXTENSIONS)('decodes a file of type %s', async (extension) => {
   const { durationMs } = await fingerprintFile(await readSample(extension));
   expect(durationMs).toBeCloseTo(2000, -2);
+});
+
+it('decodes a float WAV file whose samples start at an unaligned offset', async () => {
+  const file = await readAudioFile(path.join(AUDIO_DIRECTORY, 'float.wav'));
+  expect((await fingerprintFile(file)).durationMs).toBe(1200);
 });
 
 it.each(EXTENSIONS)('reads the tags of a file of type %s', async (extension) => {

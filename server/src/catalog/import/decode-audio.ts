@@ -28,7 +28,7 @@ const DECODER_MODULES = {
 
 export type DecoderFormat = keyof typeof DECODER_MODULES;
 
-export interface MonoChunk {
+interface MonoChunk {
   samples: Float32Array;
   sampleRate: number;
 }
@@ -52,7 +52,8 @@ async function* decodeFile(decoder: Decoder, filePath: string): AsyncGenerator<M
   const file = await open(filePath);
   try {
     for (let readBytes = MIN_READ_BYTES; ;) {
-      const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(readBytes));
+      // Not a Buffer: the decoders rely on `slice` to copy, for example to align float samples.
+      const { buffer, bytesRead } = await file.read(new Uint8Array(readBytes));
       if (bytesRead === 0) break;
       const chunks = toMonoChunks(decoder.decode(buffer.subarray(0, bytesRead)));
       yield* chunks;
