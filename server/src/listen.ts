@@ -9,7 +9,7 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 // Longer than the 60 s for which common load balancers reuse an idle connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Stops accepting connections, lets open requests finish, then shuts the context down. */
   close(): Promise<void>;

@@ -1,6 +1,6 @@
 import type { BaseContext } from './context.ts';
 
-export interface PeriodicTask {
+interface PeriodicTask {
   name: string;
   intervalMs: number;
   run(): Promise<void>;

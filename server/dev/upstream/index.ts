@@ -8,12 +8,12 @@ import { createFixtureReleases } from './fixture-releases.ts';
 import { createStressReleases } from './stress-releases.ts';
 import { createWikipediaStandIn } from './wikipedia-stand-in.ts';
 
-export interface LoopbackServer {
+interface LoopbackServer {
   url: string;
   close(): Promise<void>;
 }
 
-export interface UpstreamStandIns {
+interface UpstreamStandIns {
   discogsBaseUrl: string;
   wikipediaBaseUrl: string;
   close(): Promise<void>;

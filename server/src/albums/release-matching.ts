@@ -19,7 +19,7 @@ export interface AlbumToMatch {
   catalogNo?: string | null;
 }
 
-export interface ReleaseMatch {
+interface ReleaseMatch {
   releaseId: number;
   masterId: number | null;
 }

@@ -12,7 +12,7 @@ export const NEUTRAL_PALETTE = ['#3a3a3c', '#55555a', '#77777d', '#242426', '#a1
 
 export class InvalidImageError extends Error {}
 
-export interface ProcessedImage {
+interface ProcessedImage {
   palette: string[];
   thumbnailJpeg: Buffer;
   fullJpeg: Buffer;

@@ -3,8 +3,6 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { processImage } from './image.ts';
 
-export { InvalidImageError } from './image.ts';
-
 export const ARTWORK_SIZES = ['thumbnail', 'full'] as const;
 
 export type ArtworkSize = (typeof ARTWORK_SIZES)[number];
@@ -82,7 +80,7 @@ export function findArtworkImage(
     .executeTakeFirst();
 }
 
-/** Deletes images that no catalog album uses: Discogs' after a week, uploads after an hour. */
+/** Deletes images that no catalog album uses: Discogs' after a week, imported ones after an hour. */
 export async function deleteUnusedArtwork(db: Database): Promise<void> {
   const retention = sql`case when source_url is null then interval '1 hour' else interval '7 days' end`;
   await db

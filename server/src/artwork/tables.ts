@@ -3,7 +3,7 @@ import type { Generated } from 'kysely';
 export interface ArtworkTables {
   artworks: {
     id: string;
-    /** A URL that Discogs returned; null for an imported or enrolled cover. */
+    /** A URL that Discogs returned; null for an imported cover. */
     source_url: string | null;
     /** The palette and both images are null until `source_url` is downloaded. */
     palette: string[] | null;

@@ -5,7 +5,7 @@ import type { Caller } from '../sync/caller.ts';
 import { consumeCounter } from '../sync/limits.ts';
 import { countEnrollments, sumLearnedMs } from './repository.ts';
 
-export const MAX_ENROLLMENTS_PER_OWNER = 10_000;
+const MAX_ENROLLMENTS_PER_OWNER = 10_000;
 const DAY_MS = 86_400_000;
 const MINUTE_MS = 60_000;
 /** A short upload and a typed-in album still cost rows, so each counts as this many minutes. */

@@ -37,7 +37,7 @@ function splitRoles(text: string): string[] {
   return [...roles, role].map((item) => item.trim()).filter(Boolean);
 }
 
-export type Role = Pick<Credit, 'group' | 'role' | 'instrument'>;
+type Role = Pick<Credit, 'group' | 'role' | 'instrument'>;
 
 function parseRole(text: string): Role {
   const baseRole = text.split('[')[0]?.trim() ?? '';

@@ -16,7 +16,7 @@ const PLACEHOLDER_TITLE_PATTERN = /^(?:untitled|track \d+)$/i;
 const ENSEMBLE_PATTERN =
   /^(?:The )?(?!The )(\S+ \S+) (?:Trio|Quartet|Quintet|Sextet|Septet|Octet|Band|Group|Orchestra|Experience|(?:And|&) (?:His|Her|The) .+)$/i;
 
-export interface Stories {
+interface Stories {
   albumStory: Story | null;
   songStories: SongStory[];
   isComplete: boolean;

@@ -34,7 +34,7 @@ export function getSectionTree(sections: Section[], index: number): Section[] {
 }
 
 /** Makes one line literal in Markdown: no link, image, HTML, emphasis, list or table survives. */
-export function escapeMarkdown(line: string): string {
+function escapeMarkdown(line: string): string {
   return line
     .replace(/[\\`*_[\]<>&~|#]/g, '\\$&')
     .replace(/:\/\//g, '\\://')

@@ -8,11 +8,11 @@ const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 
 export const GUESS_LIMITS = { perInstall: 10, perIp: 30, global: 10_000, windowMs: HOUR_MS };
-export const NEW_GROUPS_PER_IP_PER_DAY = 1000;
+const NEW_GROUPS_PER_IP_PER_DAY = 1000;
 
 export type SyncContext = Pick<Context, 'config' | 'db' | 'clock'>;
 
-export interface Counter {
+interface Counter {
   key: string;
   limit: number;
   windowMs: number;

@@ -13,7 +13,7 @@ export interface RecordVersion {
 
 export type StoredRecord = RecordVersion & { sequence: number };
 
-export interface MergeResult {
+interface MergeResult {
   changed: StoredRecord[];
   /** Stored records that won against an incoming one with another value. */
   superseded: StoredRecord[];

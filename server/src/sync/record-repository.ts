@@ -7,7 +7,7 @@ import type { SyncTables } from './tables.ts';
 /** What a row and its index entries take besides the key and the value. */
 const ROW_OVERHEAD_BYTES = 160;
 
-export interface WriteResult {
+interface WriteResult {
   superseded: RecordVersion[];
   addedBytes: number;
   groupBytes: number;

@@ -5,7 +5,7 @@ const MAX_BODY_BYTES = 16 * 1024 * 1024;
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
 const MAX_RETRY_AFTER_SECONDS = 3600;
 
-export interface UpstreamResponse {
+interface UpstreamResponse {
   status: number;
   headers: Headers;
   body: Buffer;

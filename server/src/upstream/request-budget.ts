@@ -14,7 +14,7 @@ export type Priority = keyof typeof SHARE_BY_PRIORITY;
 type BudgetState = Omit<UpstreamTables['upstream_budgets'], 'source'>;
 
 /** A moving one-minute request window that all server instances share. */
-export interface RequestBudget {
+interface RequestBudget {
   /** Takes one request from the budget, or throws an `UpstreamError`. */
   acquire(priority: Priority): Promise<void>;
   /** Adopts the figures that the upstream's response headers report. */

@@ -8,7 +8,7 @@ import { parseTrackTag } from '../../src/catalog/import/track-position.ts';
 
 const INFO_TAG_IDS = { title: 'INAM', artist: 'IART', album: 'IPRD', track: 'ITRK', year: 'ICRD' };
 
-export type WavTags = Partial<Record<keyof typeof INFO_TAG_IDS, string>>;
+type WavTags = Partial<Record<keyof typeof INFO_TAG_IDS, string>>;
 
 function encodeChunk(id: string, content: Buffer) {
   const header = Buffer.from(id.padEnd(8));

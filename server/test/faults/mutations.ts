@@ -23,7 +23,7 @@ export const BAD_VALUES: unknown[] = [
   `${'-'.repeat(36)}.9999999999`,
 ];
 
-export interface Mutation {
+interface Mutation {
   path: string[];
   value: unknown;
   /** A copy of the original with `value` at `path`. */

@@ -13,7 +13,7 @@ const PHASE_LABELS: Record<ImportProgress['phase'], string> = {
   linking: 'Linking albums to Discogs',
 };
 
-export interface ConsoleReporter extends Pick<ImportOptions, 'onProgress' | 'onSkip'> {
+interface ConsoleReporter extends Pick<ImportOptions, 'onProgress' | 'onSkip'> {
   printReport(report: ImportReport): void;
 }
 

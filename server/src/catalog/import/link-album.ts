@@ -6,7 +6,7 @@ import { findCatalogAlbums } from '../repository.ts';
 import { UNKNOWN_ARTIST, type PlannedAlbum } from './plan-albums.ts';
 import { setAlbumRelease } from './repository.ts';
 
-export type LinkResult = { isLinked: true } | { isLinked: false; reason: string };
+type LinkResult = { isLinked: true } | { isLinked: false; reason: string };
 
 const MAX_WAIT_COUNT = 20;
 const DEFAULT_WAIT_SECONDS = 10;

@@ -34,7 +34,8 @@ const YEAR_PATTERNS = [
 ];
 const FORMAT_NOTE = /\s*[([][^)\]]*\b(flac|mp3|alac|aac|320|v0|24.?bit|vinyl rip)\b[^)\]]*[)\]]/gi;
 
-export function isVariousArtists(artist: string | null): boolean {
+/** True for the names that taggers and directories use for a compilation, such as "VA". */
+export function isVariousArtistsAlias(artist: string | null): boolean {
   return /^(various( artists)?|va|v a|compilations?)$/.test(normalizeText(artist ?? ''));
 }
 
@@ -83,7 +84,7 @@ export function parsePath(filePath: string, rootDirectory: string): PathMetadata
   const track = splitArtist(fullTitle);
   // Under a known artist, "Title - Live" is a title with a qualifier.
   const hasArtistPrefix =
-    !albumArtist || isVariousArtists(albumArtist) || track.artist === albumArtist;
+    !albumArtist || isVariousArtistsAlias(albumArtist) || track.artist === albumArtist;
 
   return {
     albumDirectory,

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { groupBy } from '../../group-by.ts';
 import { normalizeText } from '../../text.ts';
 import type { AudioFile } from './audio-file.ts';
-import { isVariousArtists } from './path-metadata.ts';
+import { isVariousArtistsAlias } from './path-metadata.ts';
 import { planTrack, type PlannedTrack } from './plan-track.ts';
 import type { SkippedFile } from './skipped-file.ts';
 import type { Tags } from './tags.ts';
@@ -94,7 +94,7 @@ function describeAlbum(tracks: PlannedTrack[]): PlannedAlbum {
   const artist = chooseAlbumArtist(tracks);
   const year = findTag('year') ?? pathMetadata.year;
   const isCompilation =
-    isVariousArtists(artist) ||
+    isVariousArtistsAlias(artist) ||
     COMPILATION_TITLE.test(title) ||
     tracks.some(({ file }) => file.tags.isCompilation);
 
@@ -106,7 +106,7 @@ function describeAlbum(tracks: PlannedTrack[]): PlannedAlbum {
   return {
     importKey: createHash('sha256').update(JSON.stringify(identity)).digest('hex'),
     title,
-    artist: isVariousArtists(artist) ? VARIOUS_ARTISTS : artist,
+    artist: isVariousArtistsAlias(artist) ? VARIOUS_ARTISTS : artist,
     year,
     isCompilation,
     label: findTag('label'),

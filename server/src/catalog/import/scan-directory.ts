@@ -5,7 +5,7 @@ import { describeError, type SkippedFile } from './skipped-file.ts';
 const AUDIO_EXTENSION = /\.(flac|mp3|m4a|m4b|mp4|aac|ogg|oga|opus|wav|wave|aif|aiff)$/i;
 const IMAGE_EXTENSION = /\.(jpe?g|png|webp|gif|avif|tiff?)$/i;
 
-export interface DirectoryScan {
+interface DirectoryScan {
   audioPaths: string[];
   imagePaths: string[];
   skippedFiles: SkippedFile[];
