@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
 
 import { useGoBack } from '@/hooks/use-go-back';
 import { useRuntime } from '@/runtime/runtime-context';
@@ -27,6 +28,9 @@ export function useChooseAlbum({
     mutationFn: (id: string) => queryClient.fetchQuery(createAlbumQuery(services.api, id)),
   });
   const openAlbum = (id: string): void => router.push({ pathname: '/album', params: { id } });
+
+  // The picker stays mounted under the screens that choose a track, type in an album or learn it.
+  useEffect(() => (isLearning ? undefined : listening.beginCorrection()), [isLearning, listening]);
 
   function chooseAlbum(id: string): void {
     if (isLearning) return router.push({ pathname: '/learn', params: { albumId: id } });

@@ -147,6 +147,14 @@ describe('recognition', () => {
     expect(app.getNowPlaying().album?.title).toBe('The Hits');
   });
 
+  it('stays on the corrected album when the server repeats the wrong match', async () => {
+    const { room } = await startPlaying();
+    app.runtime.listening.beginCorrection();
+    app.runtime.listening.startTrack(otherAlbum, 1);
+    await room.advance(12 * SECOND_MS);
+    expect(app.getNowPlaying()).toMatchObject({ status: 'playing', album: { id: otherAlbum.id } });
+  });
+
   it('keeps the screen awake from the music until Idle', async () => {
     const { appPresence, room } = await startPlaying();
     expect(appPresence.isKeptAwake()).toBe(true);
@@ -187,7 +195,7 @@ describe('history', () => {
 
   it('replaces the play when the user corrects it to a track of another album', async () => {
     const { room } = await startPlaying();
-    app.runtime.listening.changeAlbum(otherAlbum);
+    app.runtime.listening.beginCorrection();
     app.runtime.listening.startTrack(otherAlbum, 1);
     await room.advance(SECOND_MS);
     expect(await app.listPlays()).toMatchObject([{ trackTitle: 'Encore' }]);
@@ -195,7 +203,7 @@ describe('history', () => {
 
   it('deletes the wrong play when the user stops the record to learn the right album', async () => {
     const { room } = await startPlaying();
-    app.runtime.listening.changeAlbum(otherAlbum);
+    app.runtime.listening.beginCorrection();
     room.liftNeedle();
     await room.advance(21 * SECOND_MS);
     app.runtime.listening.startSide(otherAlbum, 'A', { isEnrolling: true });
@@ -210,9 +218,11 @@ describe('history', () => {
     expect(await app.listPlays()).toMatchObject([{ trackTitle: 'Low Tide' }]);
   });
 
-  it('keeps the play when the user only looks at an album that lacks the song', async () => {
+  it('keeps the play when the user gives up the correction', async () => {
     const { room } = await startPlaying();
-    app.runtime.listening.changeAlbum(otherAlbum);
+    const endCorrection = app.runtime.listening.beginCorrection();
+    endCorrection();
+    app.runtime.listening.startSide(otherAlbum, 'A', { isEnrolling: true });
     await room.advance(SECOND_MS);
     expect(await app.listPlays()).toMatchObject([{ trackTitle: 'Low Tide' }]);
   });
@@ -221,7 +231,7 @@ describe('history', () => {
 describe('quota', () => {
   it('moves the record use when the user corrects it to a track of another album', async () => {
     await startPlaying(EXPIRED_TRIAL);
-    app.runtime.listening.changeAlbum(otherAlbum);
+    app.runtime.listening.beginCorrection();
     app.runtime.listening.startTrack(otherAlbum, 1);
     expect(app.listCountedAlbumIds()).toEqual([otherAlbum.id]);
   });

@@ -33,9 +33,11 @@ export interface Listening {
   /** Ends the wait after Not found. */
   retryRecognition(): void;
   /**
-   * Lays out the current song on `album` and keeps the position. False when `album` lacks it:
-   * starting a track or side of `album` then completes the correction.
+   * Until the returned function is called, a track or side that is started by hand replaces the
+   * current song in history and in the quota.
    */
+  beginCorrection(): () => void;
+  /** Lays out the current song on `album` and keeps the position. False when `album` lacks it. */
   changeAlbum(album: Album): boolean;
   /** Starts a manual session at the track at `trackPosition`. False when the quota refuses. */
   startTrack(album: Album, trackPosition: number): boolean;

@@ -43,11 +43,8 @@ function isReadyForHistory({ isOverLimit, lookup }: CurrentRecord): boolean {
 }
 
 export interface PlayRecorder {
-  /**
-   * Moves this record's plays to `album`. Of those that `album` lacks, the ones from
-   * `firstWrongPlayId` on were misidentified and are deleted.
-   */
-  reassignPlays(album: Album, firstWrongPlayId: number): void;
+  /** Moves this record's plays to `album`, and deletes `wrongPlayId` if `album` lacks its song. */
+  reassignPlays(album: Album, wrongPlayId: number): void;
   stop(): void;
 }
 
@@ -79,12 +76,12 @@ export function createPlayRecorder(
     });
   }
 
-  function reassignPlays(album: Album, firstWrongPlayId: number): void {
+  function reassignPlays(album: Album, wrongPlayId: number): void {
     const albumFields = getAlbumFields({ ...album, albumId: album.id, album });
     writtenPlays = writtenPlays.flatMap((play) => {
       const track = findPlayedTrack(album, play);
       if (track !== null) return correctPlay(play, albumFields, track);
-      if (play.sessionPlayId >= firstWrongPlayId) void play.historyId.then(history.retractPlay);
+      if (play.sessionPlayId === wrongPlayId) void play.historyId.then(history.retractPlay);
       return [];
     });
   }

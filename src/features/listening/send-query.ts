@@ -3,7 +3,7 @@ import { ApiError, requestData } from '@/lib/api/request-data';
 
 import type { ListeningDependencies } from './listening-dependencies';
 import type { SessionStore } from './session-store';
-import { findCurrentCandidate, listCandidates } from './session/matches';
+import { findCurrentCandidate, isRejectedCandidate, listCandidates } from './session/matches';
 import { isAwaitingResponse } from './session/schedule';
 import type { SessionEvent } from './session/session-event';
 
@@ -48,6 +48,9 @@ export async function sendQuery(
 
   const candidates = listCandidates(match);
   const preferred = findCurrentCandidate(session, match) ?? albums.chooseCandidate(candidates);
+  if (isRejectedCandidate(session, preferred)) {
+    return sessionStore.dispatch({ type: 'queryFailed', queryId, reason: 'noMatch' });
+  }
   // At the limit, another album that holds the recording may be one that is already counted.
   const claimed = [preferred, ...candidates].find(({ albumId }) => quota.claimRecord(albumId));
   const candidate = claimed ?? preferred;

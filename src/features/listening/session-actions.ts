@@ -5,12 +5,14 @@ import type { ListeningDependencies } from './listening-dependencies';
 import type { PlayRecorder } from './play-recorder';
 import type { SessionStore } from './session-store';
 import { findSongOnAlbum } from './session/layout';
+import { selectNowPlaying } from './session/select-now-playing';
 import type { AlbumChoice } from './session/session-event';
 
 type SessionActions = Pick<
   Listening,
   | 'flipSide'
   | 'retryRecognition'
+  | 'beginCorrection'
   | 'changeAlbum'
   | 'startTrack'
   | 'startSide'
@@ -18,11 +20,10 @@ type SessionActions = Pick<
   | 'endSession'
 >;
 
-/** "Wrong album?" was answered with an album that lacks the song, so the track is still to be chosen. */
-interface PendingCorrection {
+/** The match that the user has called wrong, until they choose the right album or give up. */
+interface Correction {
   wrongAlbumId: string;
   wrongPlayId: number;
-  chosenAlbumId: string;
 }
 
 /** The user's commands. Each one that names an album goes through the quota. */
@@ -31,7 +32,7 @@ export function createSessionActions(
   quota: ListeningDependencies['quota'],
   playRecorder: PlayRecorder,
 ): SessionActions {
-  let pendingCorrection: PendingCorrection | null = null;
+  let correction: Correction | null = null;
 
   /** Claims `album` in place of the current one, which returns the record that it just took. */
   function claimInstead(album: Album): AlbumChoice {
@@ -41,14 +42,11 @@ export function createSessionActions(
 
   /** Claims an album that is started by hand. A correction also takes the wrong one out of history. */
   function acceptChoice(album: Album): AlbumChoice {
-    const correction = pendingCorrection;
-    pendingCorrection = null;
-    const isCorrection =
-      correction?.chosenAlbumId === album.id &&
-      correction.wrongAlbumId === getState().record?.albumId;
-    if (!isCorrection) return { album, isOverLimit: !quota.claimRecord(album.id) };
+    if (correction === null || correction.wrongAlbumId !== getState().record?.albumId) {
+      return { album, isOverLimit: !quota.claimRecord(album.id) };
+    }
     playRecorder.reassignPlays(album, correction.wrongPlayId);
-    return claimInstead(album);
+    return { ...claimInstead(album), rejectedAlbumId: correction.wrongAlbumId };
   }
 
   return {
@@ -56,18 +54,20 @@ export function createSessionActions(
     retryRecognition: () => dispatch({ type: 'retryRequested' }),
     stopEnrolling: () => dispatch({ type: 'enrollmentStopped' }),
     endSession: () => dispatch({ type: 'sessionEnded' }),
-    changeAlbum(album) {
-      const { record, playback, lastPlayId } = getState();
-      pendingCorrection = null;
-      if (record === null || playback === null) return false;
-      if (findSongOnAlbum(album, playback) === null) {
-        pendingCorrection = {
-          wrongAlbumId: record.albumId,
-          wrongPlayId: lastPlayId,
-          chosenAlbumId: album.id,
-        };
-        return false;
+    beginCorrection() {
+      const { song, status } = selectNowPlaying(getState());
+      const { record, lastPlayId } = getState();
+      // After Not found, the song on screen is an earlier one that nobody has called wrong.
+      if (record !== null && song !== null && status !== 'notFound') {
+        correction = { wrongAlbumId: record.albumId, wrongPlayId: lastPlayId };
       }
+      return () => {
+        correction = null;
+      };
+    },
+    changeAlbum(album) {
+      const { playback } = getState();
+      if (playback === null || findSongOnAlbum(album, playback) === null) return false;
       dispatch({ type: 'albumChanged', ...claimInstead(album) });
       return true;
     },

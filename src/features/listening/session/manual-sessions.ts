@@ -14,7 +14,7 @@ import {
 import { GATE_WINDOW_MS, LATE_FLIP_MS, PENDING_SIDE_TIMEOUT_MS } from './timing';
 
 function createChosenRecord(
-  { album, isOverLimit }: AlbumChoice,
+  { album, isOverLimit, rejectedAlbumId }: AlbumChoice,
   origin: CurrentRecord['origin'],
 ): CurrentRecord {
   return {
@@ -25,6 +25,7 @@ function createChosenRecord(
     lookup: { phase: 'loaded' },
     origin,
     isOverLimit,
+    rejectedAlbumId: rejectedAlbumId ?? null,
     candidates: [],
     measuredSpeedRatio: null,
   };

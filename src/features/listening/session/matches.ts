@@ -5,6 +5,7 @@ import { countPlay } from './plays';
 import { waitOutTrack } from './schedule';
 import type { MatchedEvent } from './session-event';
 import {
+  isManualSidePlaying,
   updateRecord,
   type AlbumCandidate,
   type AlbumLookup,
@@ -43,6 +44,16 @@ export function findCurrentCandidate(
   return { albumId, sourceId, title, artist: match.artist, year: null };
 }
 
+/** The server repeats a wrong answer, which must not undo the user's correction during the side. */
+export function isRejectedCandidate(session: Session, { albumId }: AlbumCandidate): boolean {
+  const { record } = session;
+  return (
+    isManualSidePlaying(session) &&
+    albumId === record?.rejectedAlbumId &&
+    albumId !== record.albumId
+  );
+}
+
 function createLookup(): AlbumLookup {
   return { phase: 'loading', hasFailedBefore: false };
 }
@@ -56,6 +67,7 @@ function createMatchedRecord({ albumId, sourceId, title }: AlbumCandidate): Curr
     lookup: createLookup(),
     origin: 'matched',
     isOverLimit: false,
+    rejectedAlbumId: null,
     candidates: [],
     measuredSpeedRatio: null,
   };

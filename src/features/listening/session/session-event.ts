@@ -19,6 +19,7 @@ export interface MatchedEvent {
 export interface AlbumChoice {
   album: Album;
   isOverLimit: boolean;
+  rejectedAlbumId?: string;
 }
 
 export type SessionEvent =

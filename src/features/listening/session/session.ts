@@ -56,6 +56,8 @@ export interface CurrentRecord {
   origin: 'matched' | 'corrected' | 'manual' | 'enrolling';
   /** The quota refused this album: it drives the query schedule but is not shown. */
   isOverLimit: boolean;
+  /** The album that the user replaced with this one by "Wrong album?". */
+  rejectedAlbumId: string | null;
   /** Every album that holds the last matched recording. */
   candidates: AlbumCandidate[];
   /** The last speed that the server measured against a reference from audio files. */
