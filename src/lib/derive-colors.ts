@@ -9,6 +9,7 @@ const MIN_TEXT_CONTRAST = 4.5;
 /** The margin keeps accent text readable on `accentSoft` too. */
 const MIN_ACCENT_CONTRAST = 5.5;
 const LIGHTNESS_STEP = 0.02;
+const GLASS_OPACITY = 0.72;
 
 /** HSL lightness and the saturation limit of each tinted surface, in percent. */
 const SURFACES = {
@@ -71,6 +72,9 @@ export function deriveColors(palette: readonly string[] | null, scheme: ColorSch
   return {
     ...base,
     ...surfaces,
+    glass: colord(scheme === 'dark' ? surfaces.inset : surfaces.card)
+      .alpha(GLASS_OPACITY)
+      .toRgbString(),
     secondaryText: makeReadable(new Colord(base.secondaryText)).toHex(),
     danger: makeReadable(new Colord(base.danger)).toHex(),
     accent: accent.toHex(),
