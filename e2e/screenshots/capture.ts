@@ -14,7 +14,11 @@ for (const group of SCENE_GROUPS) {
   );
   const schemes = (group.schemes ?? SCHEMES).filter((name) => options.schemes.includes(name));
   const scenes = Object.entries(group.scenes)
-    .map(([name, reachScene]) => ({ name: `${group.name}-${name}`, reachScene }))
+    .map(([name, reachScene]) => ({
+      name: `${group.name}-${name}`,
+      reachScene,
+      refreshScene: group.refreshers?.[name],
+    }))
     .filter(({ name }) => options.scenePattern.test(name));
   if ([sizeNames, schemes, scenes].some((list) => list.length === 0)) continue;
 
@@ -27,7 +31,7 @@ for (const group of SCENE_GROUPS) {
     });
     const app = await connectAppDriver(page);
 
-    for (const { name, reachScene } of scenes) {
+    for (const { name, reachScene, refreshScene } of scenes) {
       await test.step(name, async () => {
         await app.reset();
         await app.setSize(SIZES[sizeNames[0]]);
@@ -36,6 +40,7 @@ for (const group of SCENE_GROUPS) {
           await app.setSize(SIZES[sizeName]);
           for (const scheme of schemes) {
             await page.emulateMedia({ colorScheme: scheme });
+            await refreshScene?.(app);
             await app.waitUntilRendered();
             const fileName = `${name}.${sizeName}.${scheme}.png`;
             await page.screenshot({

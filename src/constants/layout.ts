@@ -6,10 +6,12 @@ export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
 export const ROW_ARTWORK_SIZE = 48;
 
-export const MAX_CONTENT_WIDTH = 800;
+export const MAX_CONTENT_WIDTH = 680;
 export const MAX_WIDE_CONTENT_WIDTH = 1160;
 export const MAX_FORM_WIDTH = 520;
+export const MAX_BUTTON_WIDTH = 400;
 export const TWO_COLUMN_MIN_WIDTH = 680;
 
 export const TAB_BAR_HEIGHT = 64;
+export const TAB_RAIL_WIDTH = 88;
 export const MINI_PLAYER_HEIGHT = 58;

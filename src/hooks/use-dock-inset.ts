@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MINI_PLAYER_HEIGHT, SPACE, TAB_BAR_HEIGHT } from '@/constants/layout';
+import { MINI_PLAYER_HEIGHT, SPACE, TAB_BAR_HEIGHT, TAB_RAIL_WIDTH } from '@/constants/layout';
 
 import { useHasTwoColumns } from './use-has-two-columns';
 
@@ -11,7 +11,13 @@ export function useDockOffset(): number {
 
 /** The bottom padding that keeps a tab's content clear of the tab bar and the mini player. */
 export function useDockInset({ hasMiniPlayer = true } = {}): number {
-  const isMiniPlayerAbove = !useHasTwoColumns() && hasMiniPlayer;
-  const miniPlayerSpace = isMiniPlayerAbove ? MINI_PLAYER_HEIGHT + SPACE.sm : 0;
-  return useDockOffset() + TAB_BAR_HEIGHT + miniPlayerSpace + SPACE.md;
+  const miniPlayerHeight = hasMiniPlayer ? MINI_PLAYER_HEIGHT + SPACE.sm : 0;
+  const dockHeight = useHasTwoColumns() ? 0 : TAB_BAR_HEIGHT + miniPlayerHeight;
+  return useDockOffset() + dockHeight + SPACE.md;
+}
+
+/** The left padding that keeps a tab's content clear of the safe area and, if shown, the tab rail. */
+export function useRailInset(): number {
+  const { left } = useSafeAreaInsets();
+  return useHasTwoColumns() ? Math.max(left, SPACE.md) + TAB_RAIL_WIDTH : left;
 }

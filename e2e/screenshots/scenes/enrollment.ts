@@ -39,7 +39,7 @@ async function buildLearnedRecord(app: AppDriver, name: AlbumName) {
 async function openLearnedRecords(app: AppDriver) {
   const names: AlbumName[] = ['unindexed', 'tripleLp', 'longNames', 'noArt'];
   const enrollments = await Promise.all(names.map((name) => buildLearnedRecord(app, name)));
-  const list = { enrollments, usedMs: 3 * HOUR_MS, limitMs: 1500 * HOUR_MS };
+  const list = { enrollments, usedMs: 3 * HOUR_MS, limitMs: 3000 * HOUR_MS };
   await app.stubRequests(/^\/enrollments$/, list);
   await app.navigate('/learned-records');
   await app.waitForText('4 records');

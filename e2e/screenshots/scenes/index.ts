@@ -4,7 +4,7 @@ import { HISTORY_SCENES } from './history';
 import { NOW_PLAYING_SCENES, SESSION_SCENES } from './now-playing';
 import type { SceneGroup } from './scene-group';
 import { APP_SCENES, DEVICE_SCENES, PAYWALL_SCENES, SETTINGS_SCENES } from './settings';
-import { TV_SCENES, VISUALIZER_SCENES } from './visuals';
+import { FULL_SCREEN_SCENES, TV_SCENES, VISUALIZER_SCENES } from './visuals';
 
 export const SCENE_GROUPS: SceneGroup[] = [
   SESSION_SCENES,
@@ -19,4 +19,5 @@ export const SCENE_GROUPS: SceneGroup[] = [
   ENROLLMENT_SCENES,
   VISUALIZER_SCENES,
   TV_SCENES,
+  FULL_SCREEN_SCENES,
 ];

@@ -11,4 +11,6 @@ export interface SceneGroup {
   sizes?: SizeName[];
   schemes?: Scheme[];
   scenes: Record<string, Scene>;
+  /** By scene name: runs before each screenshot, to restore what a timeout or a resize has undone. */
+  refreshers?: Record<string, Scene>;
 }

@@ -52,17 +52,20 @@ export const SETTINGS_SCENES: SceneGroup = {
       await app.updateSettings({ syncOn: true });
       await app.navigate('/settings');
       await app.waitForText(/Last synced/);
-      await app.scrollToText('Delete all data');
     },
-    async toast(app) {
-      await app.navigate('/settings');
-      await app.press('Restore purchases');
-    },
+    toast: (app) => app.navigate('/settings'),
     async 'delete-all-data'(app) {
       await app.navigate('/settings');
       await app.press('Delete all data');
     },
     about: (app) => app.navigate('/about'),
+  },
+  refreshers: {
+    'subscribed-and-synced': (app) => app.scrollToText('Delete all data'),
+    async toast(app) {
+      await app.press('Restore purchases');
+      await app.waitForText('No subscription to restore');
+    },
   },
 };
 

@@ -21,7 +21,6 @@ async function addLoop(app: AppDriver) {
   await app.press('Add videos');
   await (await chooser).setFiles(VIDEO_PATH);
   await app.waitForText('sunset');
-  await app.scrollToText('Add videos');
 }
 
 export const VISUALIZER_SCENES: SceneGroup = {
@@ -42,6 +41,13 @@ export const VISUALIZER_SCENES: SceneGroup = {
       await addLoop(app);
       await app.press(/sunset/);
     },
+  },
+  refreshers: {
+    async 'full-screen'(app) {
+      await app.page.getByRole('button', { name: 'Previous style' }).focus();
+      await app.page.getByRole('button', { name: 'Previous style' }).blur();
+    },
+    loops: (app) => app.scrollToText('Add videos'),
   },
 };
 
@@ -82,4 +88,11 @@ export const TV_SCENES: SceneGroup = {
       );
     }),
   },
+};
+
+/** The TV display on the device's own screen. */
+export const FULL_SCREEN_SCENES: SceneGroup = {
+  name: 'full-screen',
+  schemes: ['dark'],
+  scenes: { vinyl: TV_SCENES.scenes.vinyl, idle: TV_SCENES.scenes.idle },
 };

@@ -1,8 +1,5 @@
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
-
-import { useColors } from '@/hooks/use-colors';
 
 import type { IconName } from './icon';
 import { SleeveIllustration } from './sleeve-illustration';
@@ -15,17 +12,25 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
+  /** 1 on a screen without a title. */
+  headingLevel?: 1 | 2;
   /** Buttons below the message. */
   children?: ReactNode;
 }
 
 /** Fills a screen that has nothing to show: empty, failed or offline. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  headingLevel = 2,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <YStack flexGrow={1} alignItems="center" justifyContent="center" gap="$lg" padding="$lg">
       <SleeveIllustration icon={icon} />
       <YStack maxWidth={MAX_TEXT_WIDTH} gap="$sm">
-        <Text variant="section" role="heading" isCentered>
+        <Text variant="section" headingLevel={headingLevel} isCentered>
           {title}
         </Text>
         <Text tone="secondaryText" isCentered>
@@ -33,18 +38,6 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
         </Text>
       </YStack>
       {children && <YStack gap="$sm">{children}</YStack>}
-    </YStack>
-  );
-}
-
-export function LoadingState({ label }: { label: string }): ReactElement {
-  const colors = useColors();
-  return (
-    <YStack flexGrow={1} alignItems="center" justifyContent="center" gap="$md" padding="$xl">
-      <ActivityIndicator size="large" color={colors.accent} aria-label={label} />
-      <Text tone="secondaryText" isCentered>
-        {label}
-      </Text>
     </YStack>
   );
 }

@@ -44,7 +44,7 @@ export function IntroScreen({
       <YStack paddingBottom="$ms">
         {renderImage(Math.min(Math.max(freeHeight, MIN_IMAGE_SIZE), MAX_IMAGE_SIZE))}
       </YStack>
-      <Text variant="largeTitle" role="heading" isCentered>
+      <Text variant="largeTitle" headingLevel={1} isCentered>
         {title}
       </Text>
       <Text tone="secondaryText" isCentered style={styles.message}>

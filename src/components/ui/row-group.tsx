@@ -20,7 +20,7 @@ export function RowGroup({ title, footer, children }: RowGroupProps): ReactEleme
     <YStack gap="$sm">
       {title !== undefined && (
         <YStack paddingHorizontal="$md">
-          <Text variant="overline" tone="secondaryText" role="heading">
+          <Text variant="overline" tone="secondaryText" headingLevel={2}>
             {title}
           </Text>
         </YStack>

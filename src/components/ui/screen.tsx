@@ -10,9 +10,9 @@ import {
   SPACE,
 } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
-import { useColors } from '@/hooks/use-colors';
 import { useEscapeKey } from '@/hooks/use-escape-key';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useIsLargeScreen } from '@/hooks/use-is-large-screen';
 import { usePageTitle } from '@/hooks/use-page-title';
 
 import { IconButton } from './icon-button';
@@ -27,7 +27,13 @@ export const CONTENT_COLUMN_STYLE = {
   paddingHorizontal: SPACE.md,
 } as const;
 
-interface ScreenProps {
+/** The same for a tab, whose content uses the width of a wide screen. */
+export const WIDE_COLUMN_STYLE = { ...CONTENT_COLUMN_STYLE, maxWidth: MAX_WIDE_CONTENT_WIDTH };
+
+/** Where the tint ends, as a fraction of the height, on a screen that shows no album. */
+const HEADER_TINT_END_FRACTION = 0.3;
+
+export interface ScreenProps {
   title: string;
   /** Controls at the end of the header. */
   actions?: ReactNode;
@@ -37,35 +43,37 @@ interface ScreenProps {
 interface FrameOptions {
   /** A column beside the content, for a screen that has checked `useHasTwoColumns()`. */
   aside?: ReactNode;
-  isTinted?: boolean;
+  /** Extends the tint from the header over the whole screen. */
+  isFullyTinted?: boolean;
 }
 
-function ScreenFrame({
+interface ScreenFrameProps extends FrameOptions {
+  header: ReactNode;
+  leftInset?: number;
+  children: ReactNode;
+}
+
+/** The tinted background, safe area and header row that tabs and pushed screens share. */
+export function ScreenFrame({
   header,
   aside,
-  isTinted = false,
+  isFullyTinted = false,
+  leftInset,
   children,
-}: FrameOptions & { header: ReactNode; children: ReactNode }): ReactElement {
+}: ScreenFrameProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
-  const backgroundColor = useColors().background;
+  const paddingTop = useIsLargeScreen() ? top + SPACE.ms : top;
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[
-        styles.frame,
-        { backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right },
-      ]}
+      style={[styles.frame, { paddingTop, paddingLeft: leftInset ?? left, paddingRight: right }]}
     >
-      {isTinted && <TintedBackground />}
-      <XStack
-        {...CONTENT_COLUMN_STYLE}
-        maxWidth={aside ? MAX_WIDE_CONTENT_WIDTH : MAX_CONTENT_WIDTH}
-        alignItems="center"
-        gap="$sm"
-        paddingVertical="$ms"
-      >
-        {header}
-      </XStack>
+      <TintedBackground endFraction={isFullyTinted ? undefined : HEADER_TINT_END_FRACTION} />
+      <YStack {...WIDE_COLUMN_STYLE} paddingVertical="$ms">
+        <XStack minHeight={MIN_TOUCH_SIZE} alignItems="center" gap="$sm">
+          {header}
+        </XStack>
+      </YStack>
       <XStack
         flex={1}
         width="100%"
@@ -83,27 +91,6 @@ function ScreenFrame({
   );
 }
 
-/** A tab with a large title. Its scrolling content pads its end with `useDockInset()`. */
-export function TabScreen({ title, actions, children }: ScreenProps): ReactElement {
-  usePageTitle(title);
-  const header = (
-    <>
-      <Text
-        variant="largeTitle"
-        role="heading"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      {actions}
-    </>
-  );
-  return <ScreenFrame header={header}>{children}</ScreenFrame>;
-}
-
 /** A screen pushed over the tabs, with a back button. */
 export function StackScreen({
   title,
@@ -118,7 +105,7 @@ export function StackScreen({
       <IconButton icon="chevron-back" label="Back" onPress={goBack} />
       <Text
         variant="headline"
-        role="heading"
+        headingLevel={1}
         isCentered
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -134,7 +121,7 @@ export function StackScreen({
   return <ScreenFrame header={header} {...frameProps} />;
 }
 
-/** A screen's scrolling column. A tab passes `useDockInset()` as `bottomInset`. */
+/** A screen's scrolling column. */
 export function ScreenScrollView({
   bottomInset,
   contentContainerStyle,

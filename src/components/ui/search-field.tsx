@@ -33,8 +33,8 @@ export function SearchField({
       paddingLeft="$md"
       borderRadius="$xl"
       borderWidth={1}
-      borderColor={isFocused ? colors.accent : colors.inset}
-      backgroundColor={colors.inset}
+      borderColor={isFocused ? colors.accent : colors.border}
+      backgroundColor={colors.glass}
     >
       <Icon name="search" tone="secondaryText" />
       <TextInput

@@ -74,7 +74,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
           style={[styles.sheet, { backgroundColor: colors.background }, isDialog && styles.dialog]}
         >
           <XStack alignItems="center" paddingLeft="$lg" paddingRight="$ms" paddingTop="$ms">
-            <Text variant="headline" role="heading" style={styles.title}>
+            <Text variant="headline" headingLevel={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label="Close" tone="secondaryText" isPlain onPress={onClose} />

@@ -11,12 +11,15 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   isCentered?: boolean;
+  /** Makes the text a heading. Only desktop screen readers tell the levels apart. */
+  headingLevel?: 1 | 2 | 3;
 }
 
 export function Text({
   variant = 'body',
   tone = 'text',
   isCentered = false,
+  headingLevel,
   style,
   ...textProps
 }: TextProps): ReactElement {
@@ -26,6 +29,8 @@ export function Text({
   const isTitle = variant === 'largeTitle' || variant === 'title';
   return (
     <NativeText
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
       // The device's text size does not apply to the TV.
       allowFontScaling={scale === 1}
       maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : undefined}

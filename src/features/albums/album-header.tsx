@@ -25,7 +25,7 @@ export function AlbumHeader({ artUrl, title, artist, details }: AlbumHeaderProps
         <Artwork artUrl={artUrl} size={COVER_SIZE * scale} />
       </View>
       <YStack flex={1} gap={SPACE.xxs * scale}>
-        <Text variant="section" role="heading">
+        <Text variant="section" headingLevel={2}>
           {title}
         </Text>
         <Text variant="row" tone="accent">

@@ -22,7 +22,7 @@ export function AlbumHero({ artUrl, title, artist, details }: AlbumHeaderProps):
       <YStack gap="$xxs" paddingHorizontal="$sm">
         <Text
           variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
-          role="heading"
+          headingLevel={2}
           isCentered
         >
           {title}

@@ -66,7 +66,7 @@ export function AlbumListFooter({
           <Button label="Try again" variant="secondary" onPress={retry} />
         </Notice>
       )}
-      {typeInButton}
+      <XStack justifyContent="center">{typeInButton}</XStack>
       {attribution && (
         <XStack justifyContent="center">
           <ExternalLink label={attribution.text} url={attribution.url} />

@@ -55,7 +55,7 @@ export function AlbumPickerScreen(): ReactElement {
     if (typeof item === 'string') {
       return (
         <YStack padding="$sm" paddingTop="$md">
-          <Text variant="overline" tone="secondaryText" role="heading">
+          <Text variant="overline" tone="secondaryText" headingLevel={2}>
             {item}
           </Text>
         </YStack>

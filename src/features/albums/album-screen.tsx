@@ -4,22 +4,21 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { LoadingState } from '@/components/ui/empty-state';
+import { LoadingState } from '@/components/ui/loading-state';
 import { ScreenScrollView, StackScreen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { MAX_BUTTON_WIDTH } from '@/constants/layout';
 import { useSetting } from '@/features/settings/use-setting';
 import { useHasTwoColumns } from '@/hooks/use-has-two-columns';
 import type { Album, Track } from '@/lib/api/api-types';
-import { joinDetails } from '@/lib/format';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import { AlbumColorsProvider } from './album-colors-provider';
 import { AlbumHero } from './album-hero';
 import { createAlbumQuery } from './album-queries';
+import { describePressing } from './describe-pressing';
 import { LookupErrorState } from './lookup-error-state';
 import { TrackList } from './track-list';
-
-const MAX_BUTTON_WIDTH = 400;
 
 function AlbumDetails({ album, pressingId }: { album: Album; pressingId: string }): ReactElement {
   const router = useRouter();
@@ -45,7 +44,7 @@ function AlbumDetails({ album, pressingId }: { album: Album; pressingId: string 
         </Text>
       </YStack>
       <YStack gap="$ms">
-        <Text variant="section" role="heading">
+        <Text variant="section" headingLevel={2}>
           Or tap the track that’s playing
         </Text>
         <TrackList
@@ -64,15 +63,10 @@ export function AlbumScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: album, error, refetch } = useQuery(createAlbumQuery(useRuntime().services.api, id));
   const hasTwoColumns = useHasTwoColumns();
-  const hero = album && (
-    <AlbumHero
-      {...album}
-      details={joinDetails([album.year, album.format, album.label, album.catalogNo])}
-    />
-  );
+  const hero = album && <AlbumHero {...album} details={describePressing(album)} />;
   return (
     <AlbumColorsProvider album={album}>
-      <StackScreen title="Album" aside={hasTwoColumns && hero} isTinted>
+      <StackScreen title="Album" aside={hasTwoColumns && hero} isFullyTinted>
         <ScreenScrollView contentContainerStyle={hasTwoColumns && { justifyContent: 'center' }}>
           {!hasTwoColumns && hero}
           {album ? (

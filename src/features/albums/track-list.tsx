@@ -88,7 +88,7 @@ export function TrackList({
             alignItems="center"
             justifyContent="space-between"
           >
-            <Text variant="headline" role="heading">
+            <Text variant="headline" headingLevel={2}>
               {title}
             </Text>
             <Text variant="time" tone="secondaryText">

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { LoadingState } from '@/components/ui/empty-state';
+import { LoadingState } from '@/components/ui/loading-state';
 import { IntroScreen } from '@/components/ui/intro-screen';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';

@@ -18,15 +18,13 @@ const ARTWORK_SIZE = 64;
 
 type LearnedSide = LearnedRecord['sides'][number];
 
-function describeSide({ label, trackCount, learnedTrackCount }: LearnedSide): string {
-  return `side ${label}: ${learnedTrackCount} of ${trackCount} tracks learned`;
-}
-
 function SideChip({ label, trackCount, learnedTrackCount }: LearnedSide): ReactElement {
   const colors = useColors();
   const isLearned = learnedTrackCount === trackCount;
   return (
     <XStack
+      role="img"
+      aria-label={`Side ${label}: ${learnedTrackCount} of ${trackCount} tracks learned`}
       alignItems="center"
       gap="$xxs"
       paddingHorizontal="$sm"
@@ -63,7 +61,6 @@ export function LearnedRecordRow({
       marginBottom="$sm"
     >
       <Touchable
-        aria-label={[title, artist, ...sides.map(describeSide)].join(', ')}
         accessibilityHint="Choose a side to learn"
         onPress={onPress}
         style={styles.details}

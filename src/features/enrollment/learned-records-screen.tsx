@@ -6,15 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { EmptyState, LoadingState } from '@/components/ui/empty-state';
+import { EmptyState } from '@/components/ui/empty-state';
+import { LoadingState } from '@/components/ui/loading-state';
 import { IconButton } from '@/components/ui/icon-button';
+import { RequestErrorState } from '@/components/ui/request-error-state';
 import { CONTENT_COLUMN_STYLE, ScreenScrollView, StackScreen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/layout';
 import { LEARN_PICKER_HREF } from '@/features/albums/album-picker-href';
 import type { ApiSchemas } from '@/lib/api/api-types';
-import { isOfflineError } from '@/lib/api/request-data';
 import { formatCount } from '@/lib/format';
 
 import { DeleteRecordSheet } from './delete-record-sheet';
@@ -99,23 +100,6 @@ function LearnedRecordList({ list }: { list: RecordList }): ReactElement {
   );
 }
 
-function ListError({ error, onRetry }: { error: Error; onRetry(): void }): ReactElement {
-  const isOffline = isOfflineError(error);
-  return (
-    <EmptyState
-      icon={isOffline ? 'cloud-offline' : 'alert'}
-      title={isOffline ? 'You’re offline' : 'That didn’t load'}
-      message={
-        isOffline
-          ? 'The list of learned records needs a connection.'
-          : 'Gatefold isn’t answering right now.'
-      }
-    >
-      <Button label="Try again" variant="secondary" onPress={onRetry} />
-    </EmptyState>
-  );
-}
-
 export function LearnedRecordsScreen(): ReactElement {
   const router = useRouter();
   const { data: list, error, refetch } = useLearnedRecords();
@@ -138,7 +122,12 @@ export function LearnedRecordsScreen(): ReactElement {
               <Button label="Find a record to learn" icon="search" onPress={openPicker} />
             </EmptyState>
           ) : error ? (
-            <ListError error={error} onRetry={() => void refetch()} />
+            <RequestErrorState
+              error={error}
+              offlineMessage="The list of learned records needs a connection."
+              failureMessage="Gatefold isn’t answering right now."
+              onRetry={() => void refetch()}
+            />
           ) : (
             <LoadingState label="Loading your records" />
           )}

@@ -11,7 +11,9 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/layout';
 import { AlbumHeader } from '@/features/albums/album-header';
 import { getPressingId } from '@/features/albums/album-reference';
+import { describePressing } from '@/features/albums/describe-pressing';
 import { useSetting } from '@/features/settings/use-setting';
+import { useHasTwoColumns } from '@/hooks/use-has-two-columns';
 import type { Album, Side } from '@/lib/api/api-types';
 import { formatApproximateDuration, formatCount, joinDetails } from '@/lib/format';
 import { useRuntime } from '@/runtime/runtime-context';
@@ -64,6 +66,7 @@ function getStartNote(isRelearning: boolean, isMicOn: boolean, isVinyl: boolean)
 export function SideChooser({ album }: { album: Album }): ReactElement {
   const router = useRouter();
   const { albums, enrollment } = useRuntime();
+  const hasTwoColumns = useHasTwoColumns();
   const countLearnedTracks = useLearnedTrackCounter(album);
   const [chosenLabel, setChosenLabel] = useState<string | null>(null);
   const selectedSide =
@@ -85,7 +88,7 @@ export function SideChooser({ album }: { album: Album }): ReactElement {
   return (
     <>
       <ScreenScrollView bottomInset={SPACE.md}>
-        <AlbumHeader {...album} details={joinDetails([album.year, album.label, album.catalogNo])} />
+        {!hasTwoColumns && <AlbumHeader {...album} details={describePressing(album)} />}
         <YStack role="radiogroup" aria-label="Side to learn">
           <RowGroup title="Which side?">
             {album.sides.map((side) => (

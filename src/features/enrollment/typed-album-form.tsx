@@ -105,7 +105,7 @@ export function TypedAlbumForm(): ReactElement {
         </Card>
         <Card gap="$ms">
           <YStack gap="$xxs">
-            <Text variant="headline" role="heading">
+            <Text variant="headline" headingLevel={2}>
               Tracks
             </Text>
             <Text variant="caption" tone="secondaryText">

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState, LoadingState } from '@/components/ui/empty-state';
-import { ScreenScrollView } from '@/components/ui/screen';
-import { useDockInset } from '@/hooks/use-dock-inset';
+import { EmptyState } from '@/components/ui/empty-state';
+import { LoadingState } from '@/components/ui/loading-state';
+import { TabScrollView } from '@/features/navigation/tab-screen';
 
 interface HistoryPlaceholderProps {
   status: 'pending' | 'error' | 'success';
@@ -12,15 +12,15 @@ interface HistoryPlaceholderProps {
 }
 
 function renderState({ status, search, onRetry }: HistoryPlaceholderProps): ReactElement {
-  if (status === 'pending') return <LoadingState label="Loading your history…" />;
+  if (status === 'pending') return <LoadingState label="Loading your history" />;
   if (status === 'error') {
     return (
       <EmptyState
-        icon="alert-circle-outline"
+        icon="alert"
         title="Couldn’t open your history"
         message="Nothing has been deleted. Check that this device has free storage, then try again."
       >
-        <Button label="Try again" onPress={onRetry} />
+        <Button label="Try again" variant="secondary" onPress={onRetry} />
       </EmptyState>
     );
   }
@@ -35,7 +35,7 @@ function renderState({ status, search, onRetry }: HistoryPlaceholderProps): Reac
   }
   return (
     <EmptyState
-      icon="time-outline"
+      icon="time"
       title="Nothing played yet"
       message="Put a record on. Every song that Gatefold recognises is kept here, day by day."
     />
@@ -44,5 +44,5 @@ function renderState({ status, search, onRetry }: HistoryPlaceholderProps): Reac
 
 /** What History shows when it has no rows. */
 export function HistoryPlaceholder(props: HistoryPlaceholderProps): ReactElement {
-  return <ScreenScrollView bottomInset={useDockInset()}>{renderState(props)}</ScreenScrollView>;
+  return <TabScrollView>{renderState(props)}</TabScrollView>;
 }

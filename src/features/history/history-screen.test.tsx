@@ -69,13 +69,13 @@ it('says so when nothing matches', async () => {
 
 it("deletes a play with the screen reader's action", async () => {
   await renderHistory();
-  await deleteWithScreenReader(/^Lantern,/);
+  await deleteWithScreenReader(/^Lantern/);
   expect(listLines()).not.toContain('Lantern');
 });
 
 it('brings a deleted play back with Undo', async () => {
   await renderHistory();
-  await deleteWithScreenReader(/^Lantern,/);
+  await deleteWithScreenReader(/^Lantern/);
   await pressButton('Undo');
   expect(listLines()).toContain('Lantern');
 });
@@ -93,7 +93,7 @@ it('clears the history only after confirmation', async () => {
 
 it("opens the liner notes of a row's pressing", async () => {
   await renderHistory();
-  await pressButton(/^Lantern,/);
+  await pressButton(/^Lantern/);
   expect(screen).toHavePathnameWithParams('/liner-notes?albumId=master-1&sourceId=11');
 });
 

@@ -1,14 +1,14 @@
 import { YStack } from '@tamagui/stacks';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
-import { CONTENT_COLUMN_STYLE, TabScreen } from '@/components/ui/screen';
+import { WIDE_COLUMN_STYLE } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { TWO_COLUMN_MIN_WIDTH } from '@/constants/layout';
+import { TabScreen } from '@/features/navigation/tab-screen';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { formatCount } from '@/lib/format';
-import { useRuntime } from '@/runtime/runtime-context';
 
 import { ClearAllButton, ExportButton, HeaderButton } from './history-actions';
 import { HistoryPlaceholder } from './history-placeholder';
@@ -16,12 +16,9 @@ import { PlayList } from './play-list';
 import { usePlays } from './use-plays';
 
 const SEARCH_DEBOUNCE_MS = 120;
-// Preparing a large history takes main-thread time, so the first rows are drawn before it.
-const PREPARE_SEARCH_DELAY_MS = 300;
 const MAX_SEARCH_LENGTH = 100;
 
 export function HistoryScreen(): ReactElement {
-  const { history } = useRuntime();
   const isWide = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
   const [isEditing, setIsEditing] = useState(false);
   const [input, setInput] = useState('');
@@ -34,16 +31,6 @@ export function HistoryScreen(): ReactElement {
   // While the first page of a new search loads, `pages` still holds the previous one's.
   const hasControls = plays.length > 0 || input !== '' || search !== '' || query.isPlaceholderData;
   const canDelete = isWide || isEditing;
-
-  useEffect(() => {
-    if (!query.isSuccess) return;
-    const timer = setTimeout(() => {
-      history
-        .prepareSearch()
-        .catch((error: unknown) => console.warn('Search was not prepared', error));
-    }, PREPARE_SEARCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [history, query.isSuccess]);
 
   function resetControls(): void {
     setIsEditing(false);
@@ -65,7 +52,7 @@ export function HistoryScreen(): ReactElement {
 
   return (
     <TabScreen title="History" actions={actions}>
-      <YStack {...CONTENT_COLUMN_STYLE} gap="$sm" paddingBottom="$sm">
+      <YStack {...WIDE_COLUMN_STYLE} gap="$sm" paddingBottom="$sm">
         {hasControls && (
           <SearchField
             label="Search tracks, artists and albums"

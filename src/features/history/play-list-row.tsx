@@ -1,4 +1,4 @@
-import { XStack, YStack } from '@tamagui/stacks';
+import { XStack } from '@tamagui/stacks';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -6,16 +6,14 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { Artwork } from '@/components/ui/artwork';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, ROW_ARTWORK_SIZE, SPACE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 
 import type { Play } from './play';
+import { PlayDetails } from './play-details';
 
 const SWIPE_TO_DELETE_DISTANCE = 96;
-// Shared, because creating a formatter costs more than rendering a row.
-const TIME_FORMAT = new Intl.DateTimeFormat([], { timeStyle: 'short' });
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface PlayListRowProps {
@@ -43,7 +41,6 @@ export function PlayListRow(props: PlayListRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
   // With a mouse, the end of a swipe is also a click.
   const isSwipingRef = useRef(false);
-  const time = TIME_FORMAT.format(new Date(play.playedAt));
 
   // The list recycles a swiped row for another play.
   useEffect(() => {
@@ -69,9 +66,6 @@ export function PlayListRow(props: PlayListRowProps): ReactElement {
         <XStack alignItems="center" backgroundColor={colors.card}>
           {!isFirstOfDay && <View style={[styles.separator, { backgroundColor: colors.border }]} />}
           <Touchable
-            aria-label={[play.trackTitle, play.artist, play.albumTitle, time]
-              .filter(Boolean)
-              .join(', ')}
             accessibilityHint="Opens the liner notes"
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={() => void onDelete(play)}
@@ -79,22 +73,7 @@ export function PlayListRow(props: PlayListRowProps): ReactElement {
             style={[styles.content, hasDeleteButton && styles.contentBeforeButton]}
           >
             <Artwork artUrl={play.artUrl} size={ROW_ARTWORK_SIZE} />
-            <YStack flex={1}>
-              <XStack alignItems="center" gap="$sm">
-                <Text variant="row" numberOfLines={2} style={styles.title}>
-                  {play.trackTitle}
-                </Text>
-                <Text variant="time" tone="secondaryText">
-                  {time}
-                </Text>
-              </XStack>
-              <Text variant="caption" numberOfLines={1}>
-                {play.artist}
-              </Text>
-              <Text variant="caption" tone="secondaryText" numberOfLines={1}>
-                {play.albumTitle}
-              </Text>
-            </YStack>
+            <PlayDetails play={play} />
           </Touchable>
           {hasDeleteButton && (
             <IconButton
@@ -130,7 +109,6 @@ const styles = StyleSheet.create({
     padding: SPACE.ms,
   },
   contentBeforeButton: { paddingRight: SPACE.xs },
-  title: { flex: 1 },
   deleteBackdrop: {
     flex: 1,
     alignItems: 'flex-end',

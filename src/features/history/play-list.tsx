@@ -4,7 +4,7 @@ import { useRouter } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
-import { CONTENT_COLUMN_STYLE } from '@/components/ui/screen';
+import { WIDE_COLUMN_STYLE } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useDockInset } from '@/hooks/use-dock-inset';
 import { useNow } from '@/hooks/use-now';
@@ -28,7 +28,7 @@ function DayHeading({ dayStartMs }: { dayStartMs: number }): ReactElement {
   const nowMs = useNow(DAY_TITLE_REFRESH_INTERVAL_MS);
   return (
     <YStack paddingTop="$md" paddingBottom="$sm" paddingHorizontal="$xs">
-      <Text variant="headline" role="heading">
+      <Text variant="headline" headingLevel={2}>
         {formatDayTitle(dayStartMs, nowMs)}
       </Text>
     </YStack>
@@ -72,7 +72,7 @@ export function PlayList({
 
   function renderItem({ item }: { item: HistoryItem }): ReactElement {
     return (
-      <View style={CONTENT_COLUMN_STYLE}>
+      <View style={WIDE_COLUMN_STYLE}>
         {item.type === 'day' ? (
           <DayHeading dayStartMs={item.dayStartMs} />
         ) : (

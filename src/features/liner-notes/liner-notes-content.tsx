@@ -33,8 +33,10 @@ export function LinerNotesContent({
   onAnchorRef,
 }: LinerNotesContentProps): ReactElement {
   const scale = useScale();
-  // The sections below the credits follow in a background render, unless the notes open at a track.
-  const isComplete = useDeferredValue(true, highlightedPosition !== undefined);
+  // The sections below the credits follow in a background render. So do the credits when the
+  // notes open at a track, which `NotesReader` previews meanwhile.
+  const isComplete = useDeferredValue(true, false);
+  const hasCredits = notes.credits.length > 0 && (isComplete || highlightedPosition === undefined);
   const gap = SPACE.ms * scale;
 
   const renderAnchor = (anchor: NotesAnchor, content: ReactNode): ReactElement => (
@@ -51,7 +53,7 @@ export function LinerNotesContent({
     renderAnchor(
       section,
       <>
-        <Text variant="section" role="heading">
+        <Text variant="section" headingLevel={2}>
           {section}
         </Text>
         {content}
@@ -61,8 +63,7 @@ export function LinerNotesContent({
   return (
     <View style={{ gap: SPACE.lg * scale }}>
       {header ?? <AlbumHeader {...notes} details={describeAlbum(notes)} />}
-      {notes.credits.length > 0 &&
-        renderSection('Credits', <CreditCards credits={notes.credits} />)}
+      {hasCredits && renderSection('Credits', <CreditCards credits={notes.credits} />)}
       {isComplete &&
         notes.albumStory !== null &&
         renderSection(

@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState, LoadingState } from '@/components/ui/empty-state';
+import { EmptyState } from '@/components/ui/empty-state';
+import { LoadingState } from '@/components/ui/loading-state';
 import { ScreenScrollView, StackScreen } from '@/components/ui/screen';
 import { AlbumColorsProvider } from '@/features/albums/album-colors-provider';
 import { AlbumHero } from '@/features/albums/album-hero';
@@ -71,7 +72,7 @@ export function LinerNotesScreen(): ReactElement {
       <StackScreen
         title={isOnTv ? 'Liner Notes · On TV' : 'Liner Notes'}
         aside={hasTwoColumns && hero}
-        isTinted
+        isFullyTinted
       >
         {result.status === 'loaded' ? (
           <NotesReader

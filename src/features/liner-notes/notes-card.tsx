@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useScale } from '@/hooks/use-scale';
 
 const HIGHLIGHT_WIDTH = 2;
@@ -28,7 +28,7 @@ export function NotesCard({ title, isHighlighted, children }: NotesCardProps): R
       borderColor={isHighlighted ? colors.accent : colors.card}
     >
       {title !== undefined && (
-        <Text variant="overline" tone="accent" role="heading">
+        <Text variant="overline" tone="accent" headingLevel={3}>
           {title}
         </Text>
       )}
@@ -49,7 +49,7 @@ const BOLD_TEXT = { variant: 'row' } as const;
 /** Terms beside their descriptions, or above them when the device's text is large. */
 export function DefinitionList({ entries, emphasis }: DefinitionListProps): ReactElement {
   const scale = useScale();
-  const isStacked = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE && scale === 1;
+  const isStacked = useHasLargeText() && scale === 1;
   const [termText, descriptionText] =
     emphasis === 'term' ? [BOLD_TEXT, PLAIN_TEXT] : [PLAIN_TEXT, BOLD_TEXT];
   const separatedStyle = {

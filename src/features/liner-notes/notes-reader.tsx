@@ -10,6 +10,7 @@ import { useRuntime } from '@/runtime/runtime-context';
 
 import { LinerNotesContent } from './liner-notes-content';
 import { getNotesSections } from './notes-sections';
+import { TrackCard } from './track-card';
 import { useNotesScroll } from './use-notes-scroll';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
@@ -29,16 +30,20 @@ function getScrollFraction(event: NativeScrollEvent): number {
 /** The scrolling notes with shortcuts to their sections. It reports its scroll position to the TV. */
 export function NotesReader({ notes, header, trackPosition }: NotesReaderProps): ReactElement {
   const { remoteStore } = useRuntime().linerNotes;
+  const openingTrack = notes.tracks.find(({ position }) => position === trackPosition);
   const sections = getNotesSections(notes);
   const {
     scrollViewRef,
     contentViewRef,
     currentSection,
+    isPositioned,
     registerAnchor,
     measureAnchors,
     scrollToSection,
     handleScroll,
-  } = useNotesScroll(sections, trackPosition);
+  } = useNotesScroll(sections, openingTrack?.position);
+  // The track's card is shown alone until the notes around it have been laid out.
+  const isPreviewing = openingTrack !== undefined && !isPositioned;
 
   return (
     <>
@@ -52,28 +57,42 @@ export function NotesReader({ notes, header, trackPosition }: NotesReaderProps):
           />
         </YStack>
       )}
-      <ScreenScrollView
-        ref={scrollViewRef}
-        testID="liner-notes-scroll"
-        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-        onScroll={({ nativeEvent }) => {
-          handleScroll(nativeEvent);
-          remoteStore.setState({ scrollFraction: getScrollFraction(nativeEvent) });
-        }}
-        onContentSizeChange={(_width, height) => measureAnchors(height)}
-        contentContainerStyle={styles.content}
-      >
-        <View ref={contentViewRef} collapsable={false}>
-          <LinerNotesContent
-            notes={notes}
-            header={header}
-            highlightedPosition={trackPosition}
-            onAnchorRef={registerAnchor}
-          />
-        </View>
-      </ScreenScrollView>
+      <YStack flex={1} overflow="hidden">
+        <ScreenScrollView
+          ref={scrollViewRef}
+          testID="liner-notes-scroll"
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+          onScroll={({ nativeEvent }) => {
+            handleScroll(nativeEvent);
+            remoteStore.setState({ scrollFraction: getScrollFraction(nativeEvent) });
+          }}
+          onContentSizeChange={(_width, height) => void measureAnchors(height)}
+          style={isPreviewing && styles.hidden}
+          contentContainerStyle={styles.content}
+        >
+          <View ref={contentViewRef} collapsable={false}>
+            <LinerNotesContent
+              notes={notes}
+              header={header}
+              highlightedPosition={openingTrack?.position}
+              onAnchorRef={registerAnchor}
+            />
+          </View>
+        </ScreenScrollView>
+        {isPreviewing && (
+          <YStack
+            aria-hidden
+            {...CONTENT_COLUMN_STYLE}
+            position="absolute"
+            top="$sm"
+            pointerEvents="none"
+          >
+            <TrackCard notes={notes} track={openingTrack} isHighlighted />
+          </YStack>
+        )}
+      </YStack>
     </>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: SPACE.sm } });
+const styles = StyleSheet.create({ content: { paddingTop: SPACE.sm }, hidden: { opacity: 0 } });

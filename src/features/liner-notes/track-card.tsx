@@ -28,7 +28,7 @@ export function TrackCard({ notes, track, isHighlighted }: TrackCardProps): Reac
           {track.positionLabel}
         </Text>
         <YStack flex={1}>
-          <Text variant="headline" role="heading">
+          <Text variant="headline" headingLevel={3}>
             {track.title}
           </Text>
           {track.artist !== notes.artist && (

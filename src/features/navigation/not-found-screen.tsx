@@ -12,6 +12,7 @@ export function NotFoundScreen(): ReactElement {
     <EmptyState
       icon="help"
       title="Nothing here"
+      headingLevel={1}
       message="This link doesn’t lead anywhere in Gatefold."
     >
       <Button label="Go to Now Playing" onPress={() => router.replace('/')} />

@@ -19,6 +19,7 @@ export function RecoveryScreen({ retry }: { retry(): unknown }): ReactElement {
           <EmptyState
             icon="alert"
             title="Something went wrong"
+            headingLevel={1}
             message="Your history and settings are safe."
           >
             <Button label="Try again" onPress={retry} />

@@ -13,7 +13,7 @@ import { GlassPanel } from '@/components/ui/glass-panel';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { ICON_SIZE, SPACE, TAB_BAR_HEIGHT } from '@/constants/layout';
+import { ICON_SIZE, SPACE, TAB_BAR_HEIGHT, TAB_RAIL_WIDTH } from '@/constants/layout';
 import { SPRINGS } from '@/constants/motion';
 import { useColors } from '@/hooks/use-colors';
 
@@ -37,16 +37,24 @@ export const TABS: { routeName: string; label: string; icon: IconName; selectedI
 
 const DRAG_THRESHOLD = 10;
 const LAST_TAB_INDEX = TABS.length - 1;
+const BAR_RADIUS = TAB_BAR_HEIGHT / 2;
 
 interface TabBarProps {
-  width: number;
+  /** The bar's width, or its height when it is vertical. */
+  length: number;
+  isVertical?: boolean;
   selectedIndex: number;
   onSelect(index: number): void;
 }
 
-export function TabBar({ width, selectedIndex, onSelect }: TabBarProps): ReactElement {
+export function TabBar({
+  length,
+  isVertical = false,
+  selectedIndex,
+  onSelect,
+}: TabBarProps): ReactElement {
   const colors = useColors();
-  const tabWidth = (width - 2 * SPACE.xs) / TABS.length;
+  const tabLength = (length - 2 * SPACE.xs) / TABS.length;
   /** A fractional tab index. */
   const indicatorIndex = useSharedValue(selectedIndex);
 
@@ -54,30 +62,41 @@ export function TabBar({ width, selectedIndex, onSelect }: TabBarProps): ReactEl
     indicatorIndex.set(withSpring(selectedIndex, SPRINGS.tabBar));
   }, [indicatorIndex, selectedIndex]);
 
-  const drag = Gesture.Pan()
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onUpdate(({ x }) => indicatorIndex.set(clamp(x / tabWidth - 0.5, 0, LAST_TAB_INDEX)))
+  const pan = isVertical
+    ? Gesture.Pan().activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    : Gesture.Pan().activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
+  const drag = pan
+    .onUpdate(({ x, y }) => {
+      'worklet';
+      indicatorIndex.set(clamp((isVertical ? y : x) / tabLength - 0.5, 0, LAST_TAB_INDEX));
+    })
     .onEnd(() => {
+      'worklet';
       const index = Math.round(indicatorIndex.get());
       indicatorIndex.set(withSpring(index, SPRINGS.tabBar));
       scheduleOnRN(onSelect, index);
     });
-  const indicatorStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: indicatorIndex.get() * tabWidth }],
-  }));
+  const indicatorStyle = useAnimatedStyle(() => {
+    const offset = indicatorIndex.get() * tabLength;
+    return { transform: [isVertical ? { translateY: offset } : { translateX: offset }] };
+  });
+  const indicatorSize = isVertical
+    ? { width: TAB_RAIL_WIDTH - 2 * SPACE.xs, height: tabLength }
+    : { width: tabLength, height: TAB_BAR_HEIGHT - 2 * SPACE.xs };
 
   return (
     <GestureDetector gesture={drag}>
       <GlassPanel
         role="tablist"
         collapsable={false}
-        radius={TAB_BAR_HEIGHT / 2}
-        style={[styles.bar, { width }]}
+        radius={BAR_RADIUS}
+        style={isVertical ? [styles.rail, { height: length }] : [styles.bar, { width: length }]}
       >
         <Animated.View
           style={[
             styles.indicator,
-            { width: tabWidth, backgroundColor: colors.accentSoft },
+            indicatorSize,
+            { backgroundColor: colors.accentSoft },
             indicatorStyle,
           ]}
         />
@@ -109,18 +128,18 @@ export function TabBar({ width, selectedIndex, onSelect }: TabBarProps): ReactEl
 
 const styles = StyleSheet.create({
   bar: { height: TAB_BAR_HEIGHT, flexDirection: 'row', padding: SPACE.xs },
+  rail: { width: TAB_RAIL_WIDTH, padding: SPACE.xs },
   indicator: {
     position: 'absolute',
     top: SPACE.xs,
-    bottom: SPACE.xs,
     left: SPACE.xs,
-    borderRadius: TAB_BAR_HEIGHT / 2,
+    borderRadius: BAR_RADIUS - SPACE.xs,
   },
   tab: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xxs,
-    borderRadius: TAB_BAR_HEIGHT / 2,
+    borderRadius: BAR_RADIUS - SPACE.xs,
   },
 });

@@ -9,7 +9,7 @@ import { GlassPanel } from '@/components/ui/glass-panel';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACE } from '@/constants/layout';
+import { MINI_PLAYER_HEIGHT, SPACE } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import type { Progress } from '@/features/listening/now-playing';
 import { useNowPlaying } from '@/features/listening/use-now-playing';
@@ -57,11 +57,10 @@ function ProgressRing({ progress }: { progress: Progress }): ReactElement {
 
 interface MiniPlayerProps {
   width: number;
-  height: number;
   onPress(): void;
 }
 
-export function MiniPlayer({ width, height, onPress }: MiniPlayerProps): ReactElement | null {
+export function MiniPlayer({ width, onPress }: MiniPlayerProps): ReactElement | null {
   const { settings } = useRuntime();
   const micOn = useSetting('micOn');
   const nowPlaying = useNowPlaying((state) => state);
@@ -71,10 +70,7 @@ export function MiniPlayer({ width, height, onPress }: MiniPlayerProps): ReactEl
 
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
   return (
-    <GlassPanel
-      radius={height / 2}
-      style={[styles.player, { width, height, paddingHorizontal: (height - RING_SIZE) / 2 }]}
-    >
+    <GlassPanel radius={MINI_PLAYER_HEIGHT / 2} style={[styles.player, { width }]}>
       <Touchable
         aria-label={`Now playing: ${song.title}, ${song.artist}`}
         onPress={onPress}
@@ -112,7 +108,12 @@ export function MiniPlayer({ width, height, onPress }: MiniPlayerProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  player: { flexDirection: 'row', alignItems: 'center' },
+  player: {
+    height: MINI_PLAYER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: (MINI_PLAYER_HEIGHT - RING_SIZE) / 2,
+  },
   song: {
     flex: 1,
     flexDirection: 'row',

@@ -16,11 +16,17 @@ import { useNowPlaying } from '@/features/listening/use-now-playing';
 import { useSetting } from '@/features/settings/use-setting';
 import { ShowOnTvAction } from '@/features/tv-display/show-on-tv-action';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsLargeScreen } from '@/hooks/use-is-large-screen';
 import { joinDetails } from '@/lib/format';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import { ProgressBar } from './progress-bar';
 import { describeSpeed } from './speed-text';
+
+const TEXT_VARIANTS = {
+  phone: { title: 'title', longTitle: 'section', artist: 'row', album: 'caption' },
+  largeScreen: { title: 'largeTitle', longTitle: 'title', artist: 'headline', album: 'body' },
+} as const;
 
 export function PlayerPanel({ song }: { song: Song }): ReactElement {
   const router = useRouter();
@@ -28,6 +34,7 @@ export function PlayerPanel({ song }: { song: Song }): ReactElement {
   const mode = useSetting('mode');
   const { album, side, track, progress, measuredSpeedRatio } = useNowPlaying((state) => state);
   useAnnouncement(`${song.title}, ${song.artist}`);
+  const variants = TEXT_VARIANTS[useIsLargeScreen() ? 'largeScreen' : 'phone'];
   const isVinyl = mode === 'vinyl';
   const speedText =
     isVinyl && measuredSpeedRatio !== null
@@ -47,17 +54,17 @@ export function PlayerPanel({ song }: { song: Song }): ReactElement {
           </Text>
         )}
         <Text
-          variant={song.title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
-          role="heading"
+          variant={song.title.length > LONG_TITLE_LENGTH ? variants.longTitle : variants.title}
+          headingLevel={1}
           numberOfLines={3}
         >
           {song.title}
         </Text>
-        <Text variant="row" numberOfLines={2}>
+        <Text variant={variants.artist} numberOfLines={2}>
           {song.artist}
         </Text>
         {album && (
-          <Text variant="caption" tone="secondaryText" numberOfLines={2}>
+          <Text variant={variants.album} tone="secondaryText" numberOfLines={2}>
             {joinDetails([album.title, album.year])}
           </Text>
         )}

@@ -41,7 +41,7 @@ export function OnboardingScreen(): ReactElement {
         />
       </RowGroup>
       <YStack gap="$sm">
-        <Text variant="overline" tone="secondaryText" role="heading" isCentered>
+        <Text variant="overline" tone="secondaryText" headingLevel={2} isCentered>
           What do you play?
         </Text>
         <ModeControl />

@@ -2,11 +2,11 @@ import { useIsFocused, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ScreenScrollView, TabScreen } from '@/components/ui/screen';
+import { Columns } from '@/components/ui/columns';
 import { FIXED_COLORS } from '@/constants/colors';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '@/constants/layout';
+import { RADIUS, SPACE } from '@/constants/layout';
 import { LoopLibrary } from '@/features/loops/loop-library';
-import { useDockInset } from '@/hooks/use-dock-inset';
+import { TabScreen, TabScrollView } from '@/features/navigation/tab-screen';
 
 import { Backdrop } from './backdrop';
 import { OverlayButton } from './overlay-button';
@@ -17,41 +17,51 @@ import { useIsAppVisible } from './use-is-app-visible';
 const LIVE_VIEW_ASPECT_RATIO = 16 / 9;
 /** Keeps the first row of styles in sight on short screens. */
 const MAX_LIVE_VIEW_HEIGHT_FRACTION = 0.38;
+const COLUMN_WIDTH_RATIO = 1.5;
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
 export function VisualizerScreen(): ReactElement {
   const router = useRouter();
-  const window = useWindowDimensions();
-  const bottomInset = useDockInset();
   const isFocused = useIsFocused();
   const isVisible = useIsAppVisible() && isFocused;
   const [isLiveViewScrolledOut, setIsLiveViewScrolledOut] = useState(false);
+  const window = useWindowDimensions();
   const liveViewHeight = Math.min(
-    (Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * SPACE.md) / LIVE_VIEW_ASPECT_RATIO,
+    (window.width - 2 * SPACE.md) / LIVE_VIEW_ASPECT_RATIO,
     window.height * MAX_LIVE_VIEW_HEIGHT_FRACTION,
   );
 
   return (
     <TabScreen title="Visualizer">
-      <ScreenScrollView
-        bottomInset={bottomInset}
+      <TabScrollView
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={({ nativeEvent }) =>
           setIsLiveViewScrolledOut(nativeEvent.contentOffset.y > liveViewHeight)
         }
       >
-        <View style={[styles.liveView, { height: liveViewHeight }]}>
-          <Backdrop isPaused={!isVisible || isLiveViewScrolledOut} />
-          <OverlayButton
-            icon="expand"
-            label="Full screen"
-            onPress={() => router.push('/visualizer-full-screen')}
-          />
-        </View>
-        <StyleGrid isVisible={isVisible} />
-        <SensitivityGroup isVisible={isVisible} />
-        <LoopLibrary />
-      </ScreenScrollView>
+        <Columns
+          widthRatio={COLUMN_WIDTH_RATIO}
+          start={
+            <>
+              <View style={[styles.liveView, { height: liveViewHeight }]}>
+                <Backdrop isPaused={!isVisible || isLiveViewScrolledOut} />
+                <OverlayButton
+                  icon="expand"
+                  label="Full screen"
+                  onPress={() => router.push('/visualizer-full-screen')}
+                />
+              </View>
+              <StyleGrid isVisible={isVisible} />
+            </>
+          }
+          end={
+            <>
+              <SensitivityGroup isVisible={isVisible} />
+              <LoopLibrary />
+            </>
+          }
+        />
+      </TabScrollView>
     </TabScreen>
   );
 }

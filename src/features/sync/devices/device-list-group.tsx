@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { LoadingState } from '@/components/ui/empty-state';
+import { LoadingState } from '@/components/ui/loading-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
@@ -60,7 +60,7 @@ export function DeviceListGroup({ list }: { list: UseQueryResult<DeviceList> }):
   const [deviceToUnlink, setDeviceToUnlink] = useState<LinkedDevice | null>(null);
 
   if (list.data === undefined) {
-    if (list.error === null) return <LoadingState label="Loading your devices…" />;
+    if (list.error === null) return <LoadingState label="Loading your devices" />;
     return (
       <Notice
         icon="cloud-offline-outline"

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { LoadingState } from '@/components/ui/empty-state';
+import { LoadingState } from '@/components/ui/loading-state';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -85,7 +85,7 @@ function LinkCodeContent({ onClose }: { onClose(): void }): ReactElement {
   useEffect(() => mutate(), [mutate]);
 
   if (data) return <InvitationView invitation={data} onRenew={() => mutate()} onClose={onClose} />;
-  if (error === null) return <LoadingState label="Getting a code…" />;
+  if (error === null) return <LoadingState label="Getting a code" />;
   return (
     <>
       <SyncErrorText error={error} />
