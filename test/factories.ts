@@ -1,3 +1,4 @@
+import { listTracks } from '@/features/albums/list-tracks';
 import type {
   Album,
   AlbumSummary,
@@ -55,7 +56,7 @@ export function buildAlbum(overrides: Partial<Album> = {}): Album {
 
 export function buildAlbumSummary(album: Album): AlbumSummary {
   const { sourceId, title, artist, year, thumbnailUrl, format, label, catalogNo } = album;
-  const trackCount = album.sides.flatMap((side) => side.tracks).length;
+  const trackCount = listTracks(album).length;
   const details = { title, artist, year, thumbnailUrl, format, label, catalogNo, trackCount };
   return { ...details, id: `release-${sourceId}`, albumId: album.id, sourceId, country: 'UK' };
 }
@@ -65,7 +66,7 @@ export function buildMatch(
   trackPosition: number,
   overrides: Partial<RecognitionMatch> = {},
 ): RecognitionMatch {
-  const track = album.sides.flatMap((side) => side.tracks)[trackPosition - 1];
+  const track = listTracks(album)[trackPosition - 1];
   return {
     albumId: album.id,
     sourceId: album.sourceId,
@@ -101,7 +102,7 @@ export function buildLinerNotes(album: Album, overrides: Partial<LinerNotes> = {
   const { sourceId, title, artist, year, artUrl, palette } = album;
   return {
     ...{ albumId: album.id, sourceId, title, artist, year, artUrl, palette },
-    tracks: album.sides.flatMap((side) => side.tracks),
+    tracks: listTracks(album),
     credits: [buildCredit()],
     albumStory: 'Recorded in a boathouse over one winter.',
     albumStorySource: null,

@@ -1,3 +1,4 @@
+import { listTracks } from '@/features/albums/list-tracks';
 import type { Album, Side, Track } from '@/lib/api/api-types';
 
 import { buildAlbum, buildSide } from '../factories';
@@ -34,7 +35,7 @@ export function buildEvenAlbum({
 }
 
 export function findTrack(album: Album, title: string): Track {
-  const track = album.sides.flatMap((side) => side.tracks).find((item) => item.title === title);
+  const track = listTracks(album).find((item) => item.title === title);
   if (track === undefined) throw new Error(`Album "${album.title}" has no track "${title}"`);
   return track;
 }

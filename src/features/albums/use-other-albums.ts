@@ -6,6 +6,7 @@ import { useRuntime } from '@/runtime/runtime-context';
 
 import { createAlbumQuery } from './album-queries';
 import { getPressingId } from './album-reference';
+import { listTracks } from './list-tracks';
 
 /** The other albums that hold the current recording. Art and pressing details fill in as they load. */
 export function useOtherAlbums(): AlbumSummary[] {
@@ -24,7 +25,7 @@ export function useOtherAlbums(): AlbumSummary[] {
       label: album?.label ?? null,
       catalogNo: album?.catalogNo ?? null,
       country: null,
-      trackCount: album?.sides.flatMap((side) => side.tracks).length ?? null,
+      trackCount: album ? listTracks(album).length : null,
     };
   });
 }

@@ -83,7 +83,7 @@ describe('the free limit', () => {
 
     ['one', 'two', 'one'].forEach((albumId) => quota.claimRecord(albumId));
 
-    expect(describeQuota(getStatus())).toBe('2 of 3 records used, resets 1 June');
+    expect(describeQuota(getStatus())).toBe('2 of 3 records used, resets 1\u00A0June');
   });
 
   it.each([
@@ -100,7 +100,7 @@ describe('the free limit', () => {
   it('resets on 1 February when asked on 31 January', async () => {
     const { getStatus } = await createTestQuota(new Date(2028, 0, 31));
 
-    expect(describeQuota(getStatus())).toBe('0 of 3 records used, resets 1 February');
+    expect(describeQuota(getStatus())).toBe('0 of 3 records used, resets 1\u00A0February');
   });
 
   it('allows an album that a linked device counted past the limit', async () => {

@@ -8,8 +8,9 @@ export const PLAN_TEXTS: Record<PlanId, { name: string; period: string }> = {
   yearly: { name: 'Yearly', period: 'year' },
 };
 
+/** The no-break space keeps the date on one line. */
 function formatDayAndMonth(timeMs: number): string {
-  return format(timeMs, 'd MMMM');
+  return format(timeMs, 'd\u00A0MMMM');
 }
 
 export function describeQuota(status: QuotaStatus): string {

@@ -61,7 +61,6 @@ export interface History {
   restorePlay(play: Play): Promise<void>;
   deleteAllPlays(): Promise<void>;
   listPlays(query: PlayQuery): Promise<PlayPage>;
-  prepareSearch(): Promise<void>;
   /** Distinct covers, most recently played first. */
   getRecentArtUrls(limit: number): Promise<string[]>;
   /** Removes the database without writing tombstones. */
@@ -141,7 +140,6 @@ export function createHistory(dependencies: HistoryDependencies): History {
     },
     deleteAllPlays: () => updateAllRows(historyStorage, deleteRow).finally(publishLocalChange),
     listPlays,
-    prepareSearch: async () => undefined,
     async getRecentArtUrls(limit) {
       const { plays } = await listPlays({ limit: RECENT_ART_PLAY_COUNT });
       return [...new Set(plays.flatMap((play) => play.artUrl ?? []))].slice(0, limit);

@@ -2,7 +2,7 @@ import type { LinerNotes } from '@/lib/api/api-types';
 
 export type NotesSection = 'Credits' | 'Story' | 'Songs' | 'Pressing';
 
-/** A place that the notes can scroll to: a section, or a track by its position. */
+/** A target that the notes can scroll to: a section, or a track by its position. */
 export type NotesAnchor = NotesSection | number;
 
 /** The sections that have content, in reading order. */

@@ -1,11 +1,11 @@
 import { shallow } from 'zustand/shallow';
 
+import { listTracks } from '@/features/albums/list-tracks';
 import type { PlayAlbumFields } from '@/features/history/play';
 import type { Album, Track } from '@/lib/api/api-types';
 
 import type { ListeningDependencies } from './listening-dependencies';
 import type { SessionStore } from './session-store';
-import { listTracks } from './session/layout';
 import type { CurrentRecord, Session } from './session/session';
 import { findTrackByTitle } from './session/track-titles';
 

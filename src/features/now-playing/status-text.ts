@@ -72,7 +72,7 @@ export function getStatusText(nowPlaying: NowPlaying, mode: ListeningMode): Stat
     case 'limitReached':
       return {
         title: 'Your free records are used up',
-        message: 'Records you’ve played this month still work.',
+        message: 'You can replay this month’s three as often as you like.',
       };
   }
 }

@@ -1,6 +1,6 @@
 import { formatDistanceStrict } from 'date-fns';
 
-import { ApiError } from '@/lib/api/request-data';
+import { ApiError, isOfflineError } from '@/lib/api/request-data';
 
 const JUST_NOW_MS = 90_000;
 
@@ -13,7 +13,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 };
 
 export function describeSyncError(error: unknown): string {
-  if (error instanceof ApiError && error.status === null) {
+  if (isOfflineError(error)) {
     return 'Gatefold can’t be reached. Check your connection and try again.';
   }
   const code = error instanceof ApiError ? error.code : null;

@@ -1,3 +1,4 @@
+import { listTracks } from '@/features/albums/list-tracks';
 import type { Album, Side, Track } from '@/lib/api/api-types';
 
 import { getEffectiveMode, type Playback, type Session } from './session';
@@ -9,10 +10,6 @@ export interface TrackLocation {
   album: Album;
   side: Side;
   track: Track;
-}
-
-export function listTracks(album: Album): Track[] {
-  return album.sides.flatMap((side) => side.tracks);
 }
 
 export function locateTrack(album: Album | null, position: number | null): TrackLocation | null {

@@ -1,6 +1,7 @@
+import { listTracks } from '@/features/albums/list-tracks';
 import type { Album, RecognitionMatch } from '@/lib/api/api-types';
 
-import { listTracks, mapPlaybackToAlbum } from './layout';
+import { mapPlaybackToAlbum } from './layout';
 import { countPlay } from './plays';
 import { waitOutTrack } from './schedule';
 import type { MatchedEvent } from './session-event';

@@ -1,6 +1,7 @@
+import { listTracks } from '@/features/albums/list-tracks';
 import type { Track } from '@/lib/api/api-types';
 
-import { findNextSide, listTracks, locateCurrentTrack, type TrackLocation } from './layout';
+import { findNextSide, locateCurrentTrack, type TrackLocation } from './layout';
 import { startPlay } from './plays';
 import {
   getEffectiveMode,

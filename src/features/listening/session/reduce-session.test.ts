@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
+import { listTracks } from '@/features/albums/list-tracks';
 import { LISTENING_MODES, type ListeningMode } from '@/features/settings/settings-schema';
 import { SessionSimulator, startPlaying } from '@test/listening/session-simulator';
 import { buildEvenAlbum, MINUTE_MS, SECOND_MS } from '@test/listening/test-albums';
 
-import { listTracks } from './layout';
 import { reduceSession } from './reduce-session';
 
 const PROPERTY_OPTIONS = { seed: 20_260_301, numRuns: 60 };

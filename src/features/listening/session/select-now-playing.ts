@@ -25,7 +25,7 @@ export function isLimitReached({ record, playback, pendingSide }: Session): bool
   return record?.isOverLimit === true && (playback !== null || pendingSide !== null);
 }
 
-export function selectStatus(session: Session): SessionStatus {
+function selectStatus(session: Session): SessionStatus {
   const { playback, schedule } = session;
   if (!session.isMicOn) return 'micOff';
   if (isLimitReached(session)) return 'limitReached';

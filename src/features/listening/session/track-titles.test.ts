@@ -1,6 +1,6 @@
+import { listTracks } from '@/features/albums/list-tracks';
 import { buildEvenAlbum } from '@test/listening/test-albums';
 
-import { listTracks } from './layout';
 import { findTrackByTitle } from './track-titles';
 
 function findTitle(titles: string[], title: string): string | undefined {

@@ -1,3 +1,4 @@
+import { listTracks } from '@/features/albums/list-tracks';
 import type { NowPlaying } from '@/features/listening/now-playing';
 import { getStatusText, type StatusText } from '@/features/now-playing/status-text';
 import type { ListeningMode } from '@/features/settings/settings-schema';
@@ -22,12 +23,12 @@ function getSongLocation({ status, side, track, album }: NowPlaying, mode: Liste
   if (mode === 'radio') return 'On the radio';
   if (album === null || side === null || track === null) return '';
   if (mode === 'vinyl') return `Side ${side.label}`;
-  return `Track ${track.position} of ${album.sides.flatMap(({ tracks }) => tracks).length}`;
+  return `Track ${track.position} of ${listTracks(album).length}`;
 }
 
 function getSongTracks({ album, side }: NowPlaying, mode: ListeningMode): Track[] {
   if (mode === 'radio' || album === null) return [];
-  return mode === 'vinyl' ? (side?.tracks ?? []) : album.sides.flatMap(({ tracks }) => tracks);
+  return mode === 'vinyl' ? (side?.tracks ?? []) : listTracks(album);
 }
 
 /** The song while one plays. Otherwise the session's state, with the next side when there is one. */
