@@ -1,6 +1,9 @@
 /** Seeded synthetic sounds for the gate and the side splitter. All are mono at `SOUND_SAMPLE_RATE`. */
 export const SOUND_SAMPLE_RATE = 8000;
 
+// Reading a global is slow in Jest's sandbox.
+const { exp, sin, PI } = Math;
+
 const PENTATONIC_STEPS = [0, 2, 4, 7, 9, 12, 14, 16, 19];
 
 function createRandom(seed: number): () => number {
@@ -29,7 +32,7 @@ function addEvent(
 function sumHarmonics(cycles: number, count: number): number {
   let sum = 0;
   for (let harmonic = 1; harmonic <= count; harmonic++) {
-    sum += Math.sin(2 * Math.PI * harmonic * cycles) / harmonic;
+    sum += sin(2 * PI * harmonic * cycles) / harmonic;
   }
   return sum;
 }
@@ -65,8 +68,13 @@ function addRoomNoise(samples: Float32Array, levelDb: number): Float32Array {
 }
 
 /** Two voices of random pentatonic notes above `rootHz`. */
-export function createMelody(seconds: number, levelDb: number, rootHz = 220): Float32Array {
-  const random = createRandom(Math.round(rootHz));
+export function createMelody(
+  seconds: number,
+  levelDb: number,
+  rootHz = 220,
+  seed = Math.round(rootHz),
+): Float32Array {
+  const random = createRandom(seed);
   const samples = createBuffer(seconds);
   for (const noteSeconds of [0.3, 0.6]) {
     for (let start = 0; start < seconds; start += noteSeconds) {
@@ -76,7 +84,7 @@ export function createMelody(seconds: number, levelDb: number, rootHz = 220): Fl
         samples,
         start,
         noteSeconds,
-        (time) => sumHarmonics(frequencyHz * time, 4) * Math.exp(-2 * time),
+        (time) => sumHarmonics(frequencyHz * time, 4) * exp(-2 * time),
       );
     }
   }
@@ -89,7 +97,7 @@ export function createDrums(seconds: number, levelDb: number): Float32Array {
   const samples = createBuffer(seconds);
   for (let index = 0; index < seconds * 4; index++) {
     const gain = index % 2 === 0 ? 1 : 0.4;
-    addEvent(samples, index / 4, 0.25, (time) => gain * (random() - 0.5) * Math.exp(-14 * time));
+    addEvent(samples, index / 4, 0.25, (time) => gain * (random() - 0.5) * exp(-14 * time));
   }
   return addRoomNoise(samples, levelDb);
 }
@@ -104,7 +112,7 @@ export function createSpeech(seconds: number, levelDb: number): Float32Array {
     const glideHz = 200 * (random() - 0.5);
     addEvent(samples, start, length, (time) => {
       const cycles = (frequencyHz + (glideHz * time) / 2) * time;
-      return sumHarmonics(cycles, 12) * Math.sin((Math.PI * time) / length);
+      return sumHarmonics(cycles, 12) * sin((PI * time) / length);
     });
     start += length + 0.3 * random() ** 2;
   }
