@@ -17,7 +17,7 @@ import {
   type HistorySchema,
   type QueueKey,
 } from './indexed-db-schema';
-import { getBlockKey, listBlockEdits, searchBlocks } from './search-blocks';
+import { listBlockEdits, searchBlocks, type SearchBlock } from './search-blocks';
 
 async function readPage(db: HistoryDatabase, { after, limit }: RowQuery): Promise<LiveRow[]> {
   const range = after && IDBKeyRange.upperBound([after.playedAt, after.id], true);
@@ -30,15 +30,6 @@ async function readPage(db: HistoryDatabase, { after, limit }: RowQuery): Promis
   return rows;
 }
 
-async function searchRows(db: HistoryDatabase, query: RowQuery): Promise<LiveRow[]> {
-  const transaction = db.transaction(['plays', 'searchBlocks']);
-  const range = query.after && IDBKeyRange.upperBound(getBlockKey(query.after.playedAt));
-  const blocks = await transaction.objectStore('searchBlocks').getAll(range);
-  const plays = transaction.objectStore('plays');
-  const keys = searchBlocks(blocks.reverse(), query);
-  return (await Promise.all(keys.map(({ id }) => plays.get(id)))) as LiveRow[];
-}
-
 function getQueueKeys(rows: PlayRow[]): QueueKey[] {
   return rows.flatMap(({ pendingChange, id }): QueueKey[] =>
     pendingChange ? [[pendingChange, id]] : [],
@@ -46,7 +37,7 @@ function getQueueKeys(rows: PlayRow[]): QueueKey[] {
 }
 
 async function updateRows(db: HistoryDatabase, ids: string[], update: RowUpdate): Promise<number> {
-  const transaction = db.transaction(['plays', 'queue', 'searchBlocks'], 'readwrite');
+  const transaction = db.transaction(['plays', 'queue', 'searchBlocks', 'metadata'], 'readwrite');
   const plays = transaction.objectStore('plays');
   const queue = transaction.objectStore('queue');
   const blocks = transaction.objectStore('searchBlocks');
@@ -57,13 +48,14 @@ async function updateRows(db: HistoryDatabase, ids: string[], update: RowUpdate)
 
   const updatedIds = new Set(updatedRows.map((row) => row.id));
   const replacedRows = storedRows.filter((row) => updatedIds.has(row.id));
+  const blockEdits = listBlockEdits(replacedRows, updatedRows);
+  const revision = Math.random().toString(36);
   await Promise.all([
     ...updatedRows.map((row) => plays.put(row)),
     ...getQueueKeys(replacedRows).map((key) => queue.delete(key)),
     ...getQueueKeys(updatedRows).map((key) => queue.put(null, key)),
-    ...listBlockEdits(replacedRows, updatedRows).map(async ({ key, apply }) =>
-      blocks.put(apply(await blocks.get(key)), key),
-    ),
+    ...blockEdits.map(async ({ key, apply }) => blocks.put(apply(await blocks.get(key)), key)),
+    blockEdits.length > 0 && transaction.objectStore('metadata').put(revision, 'revision'),
     transaction.done,
   ]);
   return updatedRows.length;
@@ -72,10 +64,12 @@ async function updateRows(db: HistoryDatabase, ids: string[], update: RowUpdate)
 export function createIndexedDbHistoryStorage(databaseName: string): HistoryStorage {
   const enqueue = createSerialQueue();
   let database: HistoryDatabase | null = null;
+  let searchCache: { revision: string | null | undefined; blocks: SearchBlock[] } | null = null;
 
   function closeDatabase(): void {
     database?.close();
     database = null;
+    searchCache = null;
   }
 
   function withDatabase<Result>(task: (db: HistoryDatabase) => Promise<Result>): Promise<Result> {
@@ -91,6 +85,18 @@ export function createIndexedDbHistoryStorage(databaseName: string): HistoryStor
       });
       return task(database);
     });
+  }
+
+  async function searchRows(db: HistoryDatabase, query: RowQuery): Promise<LiveRow[]> {
+    const transaction = db.transaction(['plays', 'searchBlocks', 'metadata']);
+    const revision = await transaction.objectStore('metadata').get('revision');
+    if (searchCache === null || searchCache.revision !== revision) {
+      const blocks = await transaction.objectStore('searchBlocks').getAll();
+      searchCache = { revision, blocks: blocks.reverse() };
+    }
+    const plays = transaction.objectStore('plays');
+    const keys = searchBlocks(searchCache.blocks, query);
+    return (await Promise.all(keys.map(({ id }) => plays.get(id)))) as LiveRow[];
   }
 
   return {

@@ -18,7 +18,8 @@ export interface HistorySchema extends DBSchema {
   // every play that has been uploaded.
   queue: { key: QueueKey; value: null };
   searchBlocks: { key: number; value: SearchBlock };
-  metadata: { key: 'syncCursor'; value: string | null };
+  // 'revision' changes with the search blocks, which tells every window that its copy is stale.
+  metadata: { key: 'syncCursor' | 'revision'; value: string | null };
 }
 
 export type HistoryDatabase = IDBPDatabase<HistorySchema>;

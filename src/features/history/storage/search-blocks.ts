@@ -2,15 +2,11 @@ import type { PageKey, PlayRow, RowQuery } from './history-storage';
 
 /**
  * IndexedDB has no substring query, and reading every row takes a second at 50,000 plays. A search
- * block is one string with a line for each play of a period, and all blocks load in about 20 ms.
+ * block is one string with a line for each play of a period, which loads far faster.
  */
 export type SearchBlock = string;
 
 const BLOCK_DURATION_MS = 14 * 24 * 60 * 60_000;
-
-export function getBlockKey(playedAt: number): number {
-  return Math.floor(playedAt / BLOCK_DURATION_MS);
-}
 
 export function compareNewestFirst(first: PageKey, second: PageKey): number {
   if (first.id === second.id) return second.playedAt - first.playedAt;
@@ -26,13 +22,13 @@ function groupLinesByBlock(rows: PlayRow[]): Map<number, Set<string>> {
   const linesByKey = new Map<number, Set<string>>();
   for (const row of rows) {
     if (row.playedAt === null) continue;
-    const key = getBlockKey(row.playedAt);
+    const key = Math.floor(row.playedAt / BLOCK_DURATION_MS);
     linesByKey.set(key, (linesByKey.get(key) ?? new Set<string>()).add(formatLine(row)));
   }
   return linesByKey;
 }
 
-export interface BlockEdit {
+interface BlockEdit {
   key: number;
   apply(block: SearchBlock | undefined): SearchBlock;
 }
