@@ -1,7 +1,11 @@
-import { createSpeech, SOUND_SAMPLE_RATE } from '../../packages/fingerprint/test/room-sounds';
+import {
+  createMelody,
+  createSpeech,
+  SOUND_SAMPLE_RATE,
+} from '../../packages/fingerprint/test/room-sounds';
 
-// Read once, because a global is slow to look up in Jest's sandbox and these run for every sample.
-const { floor, imul, min, round, sin, PI } = Math;
+// Read once, because a global is slow to look up in Jest's sandbox and this runs for every sample.
+const { round } = Math;
 
 export const TEST_SAMPLE_RATE = SOUND_SAMPLE_RATE;
 
@@ -9,43 +13,21 @@ export const TEST_SAMPLE_RATE = SOUND_SAMPLE_RATE;
 export type Sound = (seconds: number) => number;
 
 const TALK_LOOP_SECONDS = 30;
-const NOTE_SECONDS = 0.4;
-const SCALE_SEMITONES = [0, 2, 3, 5, 7, 8, 10];
-/** The RMS level of `createMusic` at a gain of 1. */
-const MUSIC_LEVEL_DB = -4.5;
-
-/** A repeatable number from 0 to 1 for each pair of integers. */
-function hashToUnit(seed: number, index: number): number {
-  const mixed = imul(seed ^ imul(index, 0x9e3779b1), 0x85ebca6b);
-  return (imul(mixed ^ (mixed >>> 15), 0xc2b2ae35) >>> 0) / 2 ** 32;
-}
+const MUSIC_LOOP_SECONDS = 60;
+const ROOT_HZ = 220;
 
 export const SILENCE: Sound = () => 0;
 
-/** Three voices on a scale. Each `name` gives another tune. */
-export function createMusic(name: string, levelDb = -20): Sound {
-  const seed = [...name].reduce((sum, character) => imul(sum, 31) + character.charCodeAt(0), 7);
-  const gain = 10 ** ((levelDb - MUSIC_LEVEL_DB) / 20);
-  let chord = { index: -1, frequencies: [0] };
+const melodiesByName = new Map<string, Sound>();
 
-  return (seconds) => {
-    const index = floor(seconds / NOTE_SECONDS);
-    if (index !== chord.index) {
-      const frequencies = [220, 440, 880].map((rootHz, voice) => {
-        const degree = floor(hashToUnit(seed, 3 * index + voice) * SCALE_SEMITONES.length);
-        return rootHz * 2 ** ((SCALE_SEMITONES[degree] + (seed & 3)) / 12);
-      });
-      chord = { index, frequencies };
-    }
-    const noteSeconds = seconds - index * NOTE_SECONDS;
-    const envelope = min(1, 200 * noteSeconds) * (1 - 2 * noteSeconds);
-    let sample = 0;
-    for (const frequency of chord.frequencies) {
-      const phase = 2 * PI * frequency * noteSeconds;
-      sample += 0.7 * sin(phase) + 0.3 * sin(2 * phase);
-    }
-    return gain * envelope * sample;
-  };
+/** Each `name` gives another tune in the same key. */
+export function createMusic(name: string, levelDb = -20): Sound {
+  const seed = [...name].reduce((sum, character) => (31 * sum + character.charCodeAt(0)) % 1e6, 7);
+  const melody =
+    melodiesByName.get(name) ?? loopSamples(createMelody(MUSIC_LOOP_SECONDS, 0, ROOT_HZ, seed));
+  melodiesByName.set(name, melody);
+  const gain = 10 ** (levelDb / 20);
+  return (seconds) => gain * melody(seconds);
 }
 
 /** Repeats `samples`, which are at `TEST_SAMPLE_RATE`. */
