@@ -19,15 +19,15 @@ import {
 } from './indexed-db-schema';
 import { listBlockEdits, searchBlocks, type SearchBlock } from './search-blocks';
 
+/** `getAll` only reads forwards, so a cursor finds the page's oldest key. Stepping is far slower. */
 async function readPage(db: HistoryDatabase, { after, limit }: RowQuery): Promise<LiveRow[]> {
-  const range = after && IDBKeyRange.upperBound([after.playedAt, after.id], true);
-  const rows: LiveRow[] = [];
-  let cursor = await db.transaction('plays').store.index('byTime').openCursor(range, 'prev');
-  while (cursor && rows.length < limit) {
-    rows.push(cursor.value as LiveRow);
-    cursor = await cursor.continue();
-  }
-  return rows;
+  const index = db.transaction('plays').store.index('byTime');
+  const upperKey = after ? [after.playedAt, after.id] : [Infinity];
+  const newest = await index.openKeyCursor(IDBKeyRange.upperBound(upperKey, true), 'prev');
+  const firstOfNextPage = await newest?.advance(limit);
+  const lowerKey = firstOfNextPage?.key ?? [-Infinity];
+  const rows = await index.getAll(IDBKeyRange.bound(lowerKey, upperKey, true, true));
+  return rows.reverse() as LiveRow[];
 }
 
 function getQueueKeys(rows: PlayRow[]): QueueKey[] {
