@@ -6,6 +6,7 @@ import { createQuota, type Quota } from '@/features/billing/create-quota';
 import { createSubscription, type Subscription } from '@/features/billing/create-subscription';
 import { createEnrollment, type Enrollment } from '@/features/enrollment/create-enrollment';
 import { createHistory, type History } from '@/features/history/create-history';
+import { removeDuplicatePlays } from '@/features/history/duplicate-plays';
 import {
   createLinerNotes,
   type LinerNotesLibrary,
@@ -73,6 +74,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const albums = await createAlbumLibrary(api, queryClient, storage);
   const loops = await createLoops({ loopMedia, storage, settings, clock });
   const history = createHistory({ historyStorage, storage, clock, createId: randomUUID });
+  const stopRemovingDuplicates = removeDuplicatePlays(history);
   const listening = createListening({ services, settings, albums, quota, history });
   const { nowPlayingStore } = listening;
   const enrollment = await createEnrollment({
@@ -120,6 +122,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
       [sync, linerNotes, enrollment, listening, history, subscription].forEach((feature) =>
         feature.stop(),
       );
+      stopRemovingDuplicates();
       unsubscribeFromNetwork();
       queryClient.clear();
     },

@@ -62,6 +62,21 @@ describe('the quota', () => {
 });
 
 describe('history', () => {
+  it('lists a track once when two linked devices follow it', async () => {
+    const syncServer = createFakeSyncServer();
+    const devices = [await startTestApp(), await startTestApp()];
+    for (const { services, runtime } of devices) {
+      addSyncRoutes(services.server, syncServer);
+      runtime.settings.update({ syncOn: true });
+      runtime.listening.startTrack(album, 1);
+    }
+
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    const histories = await Promise.all(devices.map(({ listPlays }) => listPlays()));
+    expect(histories.map((plays) => plays.length)).toEqual([1, 1]);
+  });
+
   const compilation = buildAlbum({ artist: 'Various' });
 
   it('failure case 17: stores the artist of the track on a compilation', async () => {

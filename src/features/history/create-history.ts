@@ -54,7 +54,7 @@ export interface History {
   recordPlay(play: NewPlay): Promise<string>;
   /** Does nothing when the play was deleted. */
   correctPlay(playId: string, albumFields: PlayAlbumFields): Promise<void>;
-  /** Deletes a play that was misidentified. Like `recordPlay`, it retries and does not reject. */
+  /** Deletes a play that was written in error. Like `recordPlay`, it retries and does not reject. */
   retractPlay(playId: string): Promise<void>;
   deletePlay(playId: string): Promise<void>;
   /** Undoes `deletePlay`. A tombstone is final, so the play returns under a new id. */
