@@ -18,7 +18,7 @@ function buildPlay(trackTitle: string, artist: string, daysAgo = 0) {
 }
 
 const getPlayRow = (page: Page, title: string) =>
-  page.getByRole('button', { name: new RegExp(`^${title},`) });
+  page.getByRole('button', { name: new RegExp(`^${title} `) });
 
 /** Turns sync on from the Devices screen, and adds plays to the device's group on the server. */
 async function startSyncing(page: Page, plays: ReturnType<typeof buildPlay>[]) {
