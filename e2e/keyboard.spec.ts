@@ -60,3 +60,49 @@ test('Tab skips the controls of a hidden tab', async ({ launchApp }) => {
 
   expect(await listTabStops(page, 12)).not.toContain('Find an album');
 });
+
+test('going back returns the focus to the control that opened the screen', async ({
+  launchApp,
+}) => {
+  const page = await launchApp(SETTINGS);
+  await page.getByRole('button', { name: 'About Gatefold' }).press('Enter');
+
+  await page.getByRole('button', { name: 'Back' }).press('Enter');
+
+  await expect(page.getByRole('button', { name: 'About Gatefold' })).toBeFocused();
+});
+
+test('a sheet opens with the focus on its first control', async ({ launchApp }) => {
+  const page = await launchApp(SETTINGS);
+
+  await page.getByRole('button', { name: 'Delete all data' }).press('Enter');
+
+  await expect(page.getByRole('button', { name: 'Close' })).toBeFocused();
+});
+
+test('Enter moves to the next field of a typed album', async ({ launchApp }) => {
+  const page = await launchApp({ path: '/learn', contextOptions });
+
+  await page.getByLabel('Album title').press('Enter');
+
+  await expect(page.getByLabel('Artist')).toBeFocused();
+});
+
+test('Tab reaches a new play before the older ones', async ({ launchApp }) => {
+  const page = await launchApp({ path: '/history', contextOptions });
+  await expect(page.getByText('Nothing played yet')).toBeVisible();
+  for (const trackTitle of ['Older', 'Newer']) {
+    await page.evaluate(async (title) => {
+      const { history } = await window.gatefoldRuntime!;
+      const album = { albumId: 'master-1', sourceId: 1, albumTitle: 'Album', artUrl: null };
+      const track = { trackTitle: title, artist: 'Artist' };
+      await history.recordPlay({ ...album, ...track, mode: 'vinyl', playedAt: Date.now() });
+    }, trackTitle);
+    await expect(page.getByText(trackTitle)).toBeVisible();
+  }
+  await page.getByRole('searchbox').focus();
+
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('button', { name: /^Newer/ })).toBeFocused();
+});

@@ -11,6 +11,8 @@ export interface Colors {
   track: string;
   /** A translucent fill for panels that float over content. */
   glass: string;
+  /** Dims the screen behind a sheet. */
+  scrim: string;
   border: string;
   text: string;
   secondaryText: string;
@@ -30,6 +32,7 @@ export const BASE_COLORS: Record<ColorScheme, Colors> = {
     inset: '#E5E5EA',
     track: 'rgba(118, 118, 128, 0.12)',
     glass: 'rgba(255, 255, 255, 0.72)',
+    scrim: 'rgba(0, 0, 0, 0.42)',
     border: 'rgba(60, 60, 67, 0.18)',
     text: '#000000',
     secondaryText: '#5C5C62',
@@ -47,6 +50,7 @@ export const BASE_COLORS: Record<ColorScheme, Colors> = {
     inset: '#2C2C2E',
     track: 'rgba(118, 118, 128, 0.2)',
     glass: 'rgba(36, 36, 40, 0.72)',
+    scrim: 'rgba(0, 0, 0, 0.66)',
     border: 'rgba(255, 255, 255, 0.14)',
     text: '#FFFFFF',
     secondaryText: '#AEAEB5',
@@ -62,7 +66,6 @@ export const BASE_COLORS: Record<ColorScheme, Colors> = {
 export const FIXED_COLORS = {
   white: '#FFFFFF',
   black: '#000000',
-  scrim: 'rgba(0, 0, 0, 0.42)',
   toast: '#3A3A3C',
   toastAction: '#FFB08A',
   vinyl: '#0D0D11',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, SPACE } from '@/constants/layout';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -23,6 +23,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     alignSelf: 'flex-start',
     flexShrink: 1,
+    // The label has no padding, so an inner focus ring would cross it.
+    outlineOffset: SPACE.xxs,
   },
   label: { textDecorationLine: 'underline' },
 });

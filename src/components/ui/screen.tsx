@@ -62,14 +62,17 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
-  const paddingTop = useIsLargeScreen() ? top + SPACE.ms : top;
+  const headerPadding = useIsLargeScreen() ? SPACE.lg : SPACE.ms;
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.frame, { paddingTop, paddingLeft: leftInset ?? left, paddingRight: right }]}
+      style={[
+        styles.frame,
+        { paddingTop: top, paddingLeft: leftInset ?? left, paddingRight: right },
+      ]}
     >
       <TintedBackground endFraction={isFullyTinted ? undefined : HEADER_TINT_END_FRACTION} />
-      <YStack {...WIDE_COLUMN_STYLE} paddingVertical="$ms">
+      <YStack {...WIDE_COLUMN_STYLE} paddingVertical={headerPadding}>
         <XStack minHeight={MIN_TOUCH_SIZE} alignItems="center" gap="$sm">
           {header}
         </XStack>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
-import { TEXT_VARIANTS } from '@/constants/typography';
+import { MAX_BAR_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
 import { Icon } from './icon';
@@ -31,6 +31,7 @@ export function SearchField({
       alignItems="center"
       gap="$sm"
       paddingLeft="$md"
+      paddingRight={value === '' ? '$md' : 0}
       borderRadius="$xl"
       borderWidth={1}
       borderColor={isFocused ? colors.accent : colors.border}
@@ -49,6 +50,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={[styles.input, { color: colors.text }]}
         {...inputProps}
       />

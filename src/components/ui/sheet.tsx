@@ -3,15 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
+  View,
 } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FIXED_COLORS } from '@/constants/colors';
 import { MAX_FORM_WIDTH, RADIUS, SPACE, TWO_COLUMN_MIN_WIDTH } from '@/constants/layout';
 import { ColorsContext, useColors } from '@/hooks/use-colors';
 import { useIsPresented } from '@/hooks/use-is-presented';
@@ -55,6 +54,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
         style={[
           styles.scrim,
           {
+            backgroundColor: colors.scrim,
             paddingTop: insets.top + SPACE.md,
             paddingLeft: insets.left,
             paddingRight: insets.right,
@@ -62,16 +62,20 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
           isDialog && styles.dialogScrim,
         ]}
       >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
+        {/* Not a Pressable, which would take the keyboard's focus on desktop. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
           style={StyleSheet.absoluteFill}
         />
         <Animated.View
           onAccessibilityEscape={onClose}
           entering={isDialog ? undefined : SlideInDown.duration(ENTER_DURATION_MS)}
-          style={[styles.sheet, { backgroundColor: colors.background }, isDialog && styles.dialog]}
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.background, borderColor: colors.border },
+            isDialog && styles.dialog,
+          ]}
         >
           <XStack alignItems="center" paddingLeft="$lg" paddingRight="$ms" paddingTop="$ms">
             <Text variant="headline" headingLevel={2} style={styles.title}>
@@ -95,10 +99,15 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: FIXED_COLORS.scrim },
+  scrim: { flex: 1, justifyContent: 'flex-end' },
   dialogScrim: { justifyContent: 'center', alignItems: 'center' },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.xxl, borderTopRightRadius: RADIUS.xxl },
-  dialog: { width: MAX_FORM_WIDTH, borderRadius: RADIUS.xxl, marginBottom: SPACE.md },
+  dialog: {
+    width: MAX_FORM_WIDTH,
+    borderRadius: RADIUS.xxl,
+    borderWidth: StyleSheet.hairlineWidth,
+    marginBottom: SPACE.md,
+  },
   title: { flex: 1 },
   content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
 });

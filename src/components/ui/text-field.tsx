@@ -1,5 +1,5 @@
 import { YStack } from '@tamagui/stacks';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/layout';
@@ -12,6 +12,7 @@ import { Text } from './text';
 interface TextFieldProps extends TextInputProps {
   label: string;
   errorMessage?: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({

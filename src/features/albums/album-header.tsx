@@ -6,6 +6,7 @@ import { Artwork } from '@/components/ui/artwork';
 import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useScale } from '@/hooks/use-scale';
 
 const COVER_SIZE = 112;
@@ -19,12 +20,17 @@ export interface AlbumHeaderProps {
 
 export function AlbumHeader({ artUrl, title, artist, details }: AlbumHeaderProps): ReactElement {
   const scale = useScale();
+  const isStacked = useHasLargeText() && scale === 1;
   return (
-    <XStack alignItems="center" gap={SPACE.md * scale}>
+    <XStack
+      flexDirection={isStacked ? 'column' : 'row'}
+      alignItems={isStacked ? 'flex-start' : 'center'}
+      gap={SPACE.md * scale}
+    >
       <View style={{ borderRadius: RADIUS.sm, boxShadow: SHADOWS.floating }}>
         <Artwork artUrl={artUrl} size={COVER_SIZE * scale} />
       </View>
-      <YStack flex={1} gap={SPACE.xxs * scale}>
+      <YStack flex={isStacked ? undefined : 1} gap={SPACE.xxs * scale}>
         <Text variant="section" headingLevel={2}>
           {title}
         </Text>

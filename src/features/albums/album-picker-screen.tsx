@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { YStack } from '@tamagui/stacks';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN_STYLE, StackScreen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACE } from '@/constants/layout';
 import { useNowPlaying } from '@/features/listening/use-now-playing';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
@@ -83,13 +83,10 @@ export function AlbumPickerScreen(): ReactElement {
         />
       </YStack>
       <YStack {...CONTENT_COLUMN_STYLE} flex={1} paddingHorizontal="$sm">
-        <FlashList
+        <VirtualList
           data={items}
           renderItem={renderItem}
           getItemType={(item) => typeof item}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingBottom }}
           onEndReached={() => {
             if (listQuery.hasNextPage && !listQuery.isFetching) void listQuery.fetchNextPage();

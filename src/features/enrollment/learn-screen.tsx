@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LoadingState } from '@/components/ui/loading-state';
-import { StackScreen } from '@/components/ui/screen';
+import { ScreenScrollView, StackScreen } from '@/components/ui/screen';
 import { AlbumColorsProvider } from '@/features/albums/album-colors-provider';
 import { AlbumHero } from '@/features/albums/album-hero';
 import { createAlbumQuery } from '@/features/albums/album-queries';
@@ -27,7 +27,9 @@ function ChooseSideScreen({ pressingId }: { pressingId: string }): ReactElement 
         {album ? (
           <SideChooser album={album} />
         ) : error ? (
-          <LookupErrorState error={error} onRetry={() => void refetch()} />
+          <ScreenScrollView>
+            <LookupErrorState error={error} onRetry={() => void refetch()} />
+          </ScreenScrollView>
         ) : (
           <LoadingState label="Loading the album" />
         )}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { YStack } from '@tamagui/stacks';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -13,6 +12,7 @@ import { RequestErrorState } from '@/components/ui/request-error-state';
 import { CONTENT_COLUMN_STYLE, ScreenScrollView, StackScreen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACE } from '@/constants/layout';
 import { LEARN_PICKER_HREF } from '@/features/albums/album-picker-href';
 import type { ApiSchemas } from '@/lib/api/api-types';
@@ -63,11 +63,9 @@ function LearnedRecordList({ list }: { list: RecordList }): ReactElement {
 
   return (
     <YStack {...CONTENT_COLUMN_STYLE} flex={1}>
-      <FlashList
+      <VirtualList
         data={records}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={
           <YStack gap="$lg" paddingBottom="$md">

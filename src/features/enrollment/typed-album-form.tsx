@@ -1,8 +1,8 @@
 import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
@@ -28,6 +28,14 @@ import {
 } from './typed-album';
 
 const TRACKS_FIELD_HEIGHT = 136;
+/** The keyboard stays open while its return key moves to the next field. */
+const NEXT_KEY_PROPS = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
+const NAME_PROPS = {
+  ...NEXT_KEY_PROPS,
+  maxLength: MAX_TEXT_LENGTH,
+  autoCapitalize: 'words',
+  autoCorrect: false,
+} as const;
 
 function describeFailure(error: Error): string {
   if (isOfflineError(error))
@@ -41,6 +49,9 @@ export function TypedAlbumForm(): ReactElement {
   const { services, enrollment } = useRuntime();
   const fields = useStore(enrollment.preferencesStore, (state) => state.typedAlbumFields);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const artistRef = useRef<TextInput>(null);
+  const yearRef = useRef<TextInput>(null);
+  const firstSideRef = useRef<TextInput>(null);
   const { album, errors } = parseTypedAlbum(fields);
   const shownErrors = hasSubmitted ? errors : null;
 
@@ -68,11 +79,6 @@ export function TypedAlbumForm(): ReactElement {
     hasSubmitted && !album
       ? 'Check the marked fields.'
       : creation.error && describeFailure(creation.error);
-  const nameProps = {
-    maxLength: MAX_TEXT_LENGTH,
-    autoCapitalize: 'words',
-    autoCorrect: false,
-  } as const;
   return (
     <>
       <ScreenScrollView bottomInset={SPACE.md}>
@@ -81,26 +87,32 @@ export function TypedAlbumForm(): ReactElement {
         </Text>
         <Card gap="$ms">
           <TextField
-            {...nameProps}
+            {...NAME_PROPS}
             label="Album title"
             value={fields.title}
             errorMessage={shownErrors?.title}
             onChangeText={(title) => updateFields({ title })}
+            onSubmitEditing={() => artistRef.current?.focus()}
           />
           <TextField
-            {...nameProps}
+            {...NAME_PROPS}
+            ref={artistRef}
             label="Artist"
             value={fields.artist}
             errorMessage={shownErrors?.artist}
             onChangeText={(artist) => updateFields({ artist })}
+            onSubmitEditing={() => yearRef.current?.focus()}
           />
           <TextField
+            {...NEXT_KEY_PROPS}
+            ref={yearRef}
             label="Year (optional)"
             inputMode="numeric"
             maxLength={4}
             value={fields.year}
             errorMessage={shownErrors?.year}
             onChangeText={(year) => updateFields({ year })}
+            onSubmitEditing={() => firstSideRef.current?.focus()}
           />
         </Card>
         <Card gap="$ms">
@@ -115,6 +127,7 @@ export function TypedAlbumForm(): ReactElement {
           {fields.sides.map((text, sideIndex) => (
             <TextField
               key={getSideLabel(sideIndex)}
+              ref={sideIndex === 0 ? firstSideRef : undefined}
               label={`Side ${getSideLabel(sideIndex)}`}
               multiline
               autoCapitalize="words"

@@ -1,11 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { YStack } from '@tamagui/stacks';
 import { useRouter } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { WIDE_COLUMN_STYLE } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
+import type { VirtualListHandle } from '@/components/ui/virtual-list-props';
 import { useDockInset } from '@/hooks/use-dock-inset';
 import { useNow } from '@/hooks/use-now';
 import { useRuntime } from '@/runtime/runtime-context';
@@ -44,7 +45,7 @@ export function PlayList({
   const { history, toasts } = useRuntime();
   const router = useRouter();
   const paddingBottom = useDockInset();
-  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  const listRef = useRef<VirtualListHandle>(null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -90,7 +91,7 @@ export function PlayList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={groupPlaysByDay(plays)}
       renderItem={renderItem}
@@ -98,11 +99,6 @@ export function PlayList({
       getItemType={(item) => item.type}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      // Otherwise a new play is added out of sight, above the first row.
-      maintainVisibleContentPosition={{ disabled: true }}
-      // On desktop this would take the focus from the search field at every scroll.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
     />
   );

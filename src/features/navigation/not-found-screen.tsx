@@ -3,19 +3,23 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ScreenScrollView } from '@/components/ui/screen';
 import { usePageTitle } from '@/hooks/use-page-title';
 
 export function NotFoundScreen(): ReactElement {
   const router = useRouter();
   usePageTitle('Nothing here');
   return (
-    <EmptyState
-      icon="help"
-      title="Nothing here"
-      headingLevel={1}
-      message="This link doesn’t lead anywhere in Gatefold."
-    >
-      <Button label="Go to Now Playing" onPress={() => router.replace('/')} />
-    </EmptyState>
+    <ScreenScrollView>
+      {' '}
+      <EmptyState
+        icon="help"
+        title="Nothing here"
+        headingLevel={1}
+        message="This link doesn’t lead anywhere in Gatefold."
+      >
+        <Button label="Go to Now Playing" onPress={() => router.replace('/')} />
+      </EmptyState>
+    </ScreenScrollView>
   );
 }

@@ -1,7 +1,6 @@
 import { TamaguiProvider } from '@tamagui/core';
-import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { ScrollView, useColorScheme } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -15,7 +14,10 @@ export function RecoveryScreen({ retry }: { retry(): unknown }): ReactElement {
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme="base">
       <ColorsContext value={colors}>
-        <YStack flex={1} backgroundColor={colors.background}>
+        <ScrollView
+          style={{ backgroundColor: colors.background }}
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
           <EmptyState
             icon="alert"
             title="Something went wrong"
@@ -24,7 +26,7 @@ export function RecoveryScreen({ retry }: { retry(): unknown }): ReactElement {
           >
             <Button label="Try again" onPress={retry} />
           </EmptyState>
-        </YStack>
+        </ScrollView>
       </ColorsContext>
     </TamaguiProvider>
   );

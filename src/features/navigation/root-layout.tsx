@@ -8,6 +8,8 @@ import { useSetting } from '@/features/settings/use-setting';
 import { TvDisplayHost } from '@/features/tv-display/tv-display-host';
 import { useColors } from '@/hooks/use-colors';
 
+import { StackScene } from './stack-scene';
+
 export function RootLayout(): ReactElement {
   const colors = useColors();
   const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
@@ -15,7 +17,10 @@ export function RootLayout(): ReactElement {
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   return (
     <ThemeProvider value={theme}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <StackScene>{children}</StackScene>}
+      >
         <Stack.Protected guard={hasCompletedOnboarding}>
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>

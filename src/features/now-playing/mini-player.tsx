@@ -41,7 +41,7 @@ function ProgressRing({ progress }: { progress: Progress }): ReactElement {
     fill: 'none',
   };
   return (
-    <View style={styles.ring}>
+    <View aria-hidden style={styles.ring}>
       <Svg width={RING_SIZE} height={RING_SIZE}>
         <Circle {...ring} stroke={colors.border} />
         <Circle

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import type { Progress } from '@/features/listening/now-playing';
 import { useColors } from '@/hooks/use-colors';
-import { useScale } from '@/hooks/use-scale';
 import type { Track } from '@/lib/api/api-types';
 import { formatApproximateDuration, formatDuration } from '@/lib/format';
 
@@ -23,7 +23,6 @@ interface ProgressBarProps {
 
 export function ProgressBar({ progress, tracks, caption }: ProgressBarProps): ReactElement {
   const colors = useColors();
-  const scale = useScale();
   const elapsedMs = useElapsedMs(progress);
   const segments = tracks ?? [{ offsetInSideMs: 0, durationMs: progress.durationMs }];
   const remainingText = formatApproximateDuration(
@@ -32,7 +31,7 @@ export function ProgressBar({ progress, tracks, caption }: ProgressBarProps): Re
   );
 
   return (
-    <YStack gap={SPACE.sm * scale}>
+    <YStack gap="$sm">
       <View
         accessible
         role="progressbar"
@@ -41,7 +40,7 @@ export function ProgressBar({ progress, tracks, caption }: ProgressBarProps): Re
         aria-valuemax={100}
         aria-valuenow={Math.round((100 * elapsedMs) / progress.durationMs)}
         aria-valuetext={`${formatDuration(elapsedMs)} played, ${remainingText} left`}
-        style={[styles.bar, { height: BAR_HEIGHT * scale, gap: SPACE.xxs * scale }]}
+        style={styles.bar}
       >
         {segments.map(({ offsetInSideMs, durationMs }, index) => {
           const fraction = Math.min(Math.max((elapsedMs - offsetInSideMs) / durationMs, 0), 1);
@@ -61,7 +60,13 @@ export function ProgressBar({ progress, tracks, caption }: ProgressBarProps): Re
         <Text variant="time" tone="secondaryText">
           {formatDuration(elapsedMs)}
         </Text>
-        <Text variant="time" tone="secondaryText" isCentered style={styles.caption}>
+        <Text
+          variant="time"
+          tone="secondaryText"
+          isCentered
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.caption}
+        >
           {caption}
         </Text>
         <Text variant="time" tone="secondaryText">
@@ -73,7 +78,7 @@ export function ProgressBar({ progress, tracks, caption }: ProgressBarProps): Re
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row' },
+  bar: { height: BAR_HEIGHT, flexDirection: 'row', gap: SPACE.xxs },
   segment: { borderRadius: RADIUS.pill, overflow: 'hidden' },
   caption: { flex: 1 },
 });
