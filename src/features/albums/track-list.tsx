@@ -1,5 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -12,16 +12,19 @@ import { useColors } from '@/hooks/use-colors';
 import type { Album, Track } from '@/lib/api/api-types';
 import { formatApproximateDuration } from '@/lib/format';
 
+import { listTracks } from './list-tracks';
+
 interface TrackRowProps {
   track: Track;
   positionLabel: string;
   hasOwnArtist: boolean;
   isCurrent: boolean;
   hint: string;
-  onPress(): void;
+  onPress(track: Track): void;
 }
 
-function TrackRow({
+// Memoized, so that a track change renders two rows and not the whole album.
+const TrackRow = memo(function TrackRow({
   track,
   positionLabel,
   hasOwnArtist,
@@ -35,7 +38,7 @@ function TrackRow({
     <Touchable
       isCurrent={isCurrent}
       accessibilityHint={hint}
-      onPress={onPress}
+      onPress={() => onPress(track)}
       style={[styles.row, isCurrent && { backgroundColor: colors.accentSoft }]}
     >
       <Text variant="time" tone={detailTone} style={styles.position}>
@@ -57,7 +60,7 @@ function TrackRow({
       </Text>
     </Touchable>
   );
-}
+});
 
 interface TrackListProps {
   album: Album;
@@ -77,7 +80,7 @@ export function TrackList({
 }: TrackListProps): ReactElement {
   const groups = hasSides
     ? album.sides.map((side) => ({ title: `Side ${side.label}`, tracks: side.tracks }))
-    : [{ title: 'Tracks', tracks: album.sides.flatMap((side) => side.tracks) }];
+    : [{ title: 'Tracks', tracks: listTracks(album) }];
   return (
     <YStack gap="$md">
       {groups.map(({ title, tracks }) => (
@@ -106,7 +109,7 @@ export function TrackList({
               hasOwnArtist={track.artist !== album.artist}
               isCurrent={track.position === currentPosition}
               hint={trackHint}
-              onPress={() => onTrackPress(track)}
+              onPress={onTrackPress}
             />
           ))}
         </Card>

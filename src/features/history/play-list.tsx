@@ -7,6 +7,7 @@ import { WIDE_COLUMN_STYLE } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { VirtualList } from '@/components/ui/virtual-list';
 import type { VirtualListHandle } from '@/components/ui/virtual-list-props';
+import { getLinerNotesHref } from '@/features/liner-notes/liner-notes-href';
 import { useDockInset } from '@/hooks/use-dock-inset';
 import { useNow } from '@/hooks/use-now';
 import { useRuntime } from '@/runtime/runtime-context';
@@ -51,11 +52,6 @@ export function PlayList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search]);
 
-  function openLinerNotes({ albumId, sourceId }: Play): void {
-    const params = sourceId === null ? { albumId } : { albumId, sourceId };
-    router.push({ pathname: '/liner-notes', params });
-  }
-
   async function deletePlay(play: Play): Promise<boolean> {
     try {
       await history.deletePlay(play.id);
@@ -82,7 +78,7 @@ export function PlayList({
             isFirstOfDay={item.isFirstOfDay}
             isLastOfDay={item.isLastOfDay}
             hasDeleteButton={hasDeleteButtons}
-            onOpen={openLinerNotes}
+            onOpen={(play) => router.push(getLinerNotesHref(play))}
             onDelete={deletePlay}
           />
         )}

@@ -16,6 +16,8 @@ import { PressingCards } from './pressing-cards';
 import { Story } from './story';
 import { TrackCard } from './track-card';
 
+const INITIAL_CREDIT_COUNT = 24;
+
 interface LinerNotesContentProps {
   notes: LinerNotes;
   /** Defaults to the album's cover and titles. */
@@ -33,10 +35,11 @@ export function LinerNotesContent({
   onAnchorRef,
 }: LinerNotesContentProps): ReactElement {
   const scale = useScale();
-  // The sections below the credits follow in a background render. So do the credits when the
-  // notes open at a track, which `NotesReader` previews meanwhile.
+  // The first render fills one screen, and the rest follows in a background render.
   const isComplete = useDeferredValue(true, false);
-  const hasCredits = notes.credits.length > 0 && (isComplete || highlightedPosition === undefined);
+  // Notes that open at a track start with no credits, since `NotesReader` previews that track.
+  const initialCreditCount = highlightedPosition === undefined ? INITIAL_CREDIT_COUNT : 0;
+  const credits = isComplete ? notes.credits : notes.credits.slice(0, initialCreditCount);
   const gap = SPACE.ms * scale;
 
   const renderAnchor = (anchor: NotesAnchor, content: ReactNode): ReactElement => (
@@ -63,7 +66,7 @@ export function LinerNotesContent({
   return (
     <View style={{ gap: SPACE.lg * scale }}>
       {header ?? <AlbumHeader {...notes} details={describeAlbum(notes)} />}
-      {hasCredits && renderSection('Credits', <CreditCards credits={notes.credits} />)}
+      {credits.length > 0 && renderSection('Credits', <CreditCards credits={credits} />)}
       {isComplete &&
         notes.albumStory !== null &&
         renderSection(
