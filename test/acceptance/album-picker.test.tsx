@@ -63,6 +63,29 @@ describe('choosing another pressing', () => {
   });
 });
 
+it('replaces the play when "Wrong album?" leads to an album without the song', async () => {
+  const otherAlbum = buildAlbum({
+    id: 'master-3',
+    sourceId: 33,
+    title: 'Last Orders',
+    sides: [buildSide('A', ['Encore'])],
+  });
+  const services = createServices([otherAlbum]);
+  services.server.addAlbum(otherAlbum);
+  const { runtime } = await renderApp({ services });
+  await act(async () => runtime.listening.startTrack(ALBUM, 2));
+
+  fireEvent.press(screen.getByText('Wrong album?'));
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'orders');
+  await advanceTime(1000);
+  fireEvent.press(await screen.findByText('Last Orders'));
+  fireEvent.press(await screen.findByText('Encore'));
+  await advanceTime(1000);
+
+  const { plays } = await runtime.history.listPlays({ limit: 10 });
+  expect(plays).toMatchObject([{ trackTitle: 'Encore' }]);
+});
+
 describe('search', () => {
   it('starts the bar at the track that the user taps', async () => {
     await searchAlbums(createServices());
