@@ -4,6 +4,21 @@ export const MIN_PITCH_BIN = Math.round(125 / BIN_WIDTH_HZ);
 /** Exclusive. */
 export const MAX_PITCH_BIN = Math.round(3000 / BIN_WIDTH_HZ);
 
+const REGISTER_SPLIT_BIN = Math.round(750 / BIN_WIDTH_HZ);
+
+export interface Register {
+  startBin: number;
+  /** Exclusive. */
+  endBin: number;
+}
+
+/** Mostly fundamentals below 750 Hz, and mostly overtones above. */
+export const REGISTERS: Register[] = [
+  { startBin: MIN_PITCH_BIN, endBin: REGISTER_SPLIT_BIN },
+  { startBin: REGISTER_SPLIT_BIN, endBin: MAX_PITCH_BIN },
+];
+const FULL_RANGE: Register = { startBin: MIN_PITCH_BIN, endBin: MAX_PITCH_BIN };
+
 const BACKGROUND_RADIUS = 8;
 /** Keeps digital silence from dividing by zero. */
 const MIN_BACKGROUND_SUM = 1e-9;
@@ -30,10 +45,13 @@ export function computeContrasts(magnitudes: Float32Array): Float32Array {
   return contrasts;
 }
 
-/** Returns the mean product of two results of `computeContrasts`. */
-export function computeMeanProduct(first: Float32Array, second: Float32Array): number {
-  const endBin = MAX_PITCH_BIN;
+/** Returns the mean product of two results of `computeContrasts` within a register. */
+export function computeMeanProduct(
+  first: Float32Array,
+  second: Float32Array,
+  { startBin, endBin }: Register = FULL_RANGE,
+): number {
   let sum = 0;
-  for (let bin = MIN_PITCH_BIN; bin < endBin; bin++) sum += first[bin] * second[bin];
-  return sum / (endBin - MIN_PITCH_BIN);
+  for (let bin = startBin; bin < endBin; bin++) sum += first[bin] * second[bin];
+  return sum / (endBin - startBin);
 }

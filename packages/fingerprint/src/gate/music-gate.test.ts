@@ -26,6 +26,10 @@ function getValues(readings: GateReading[], flag: Flag, startSeconds = 0): boole
 
 const createSilence = (seconds: number) => createNoise(seconds, -70);
 
+function mixSounds(first: Float32Array, second: Float32Array): Float32Array {
+  return first.map((sample, index) => sample + second[index]);
+}
+
 describe('isOpen', () => {
   it('turns true after 3 s of music', () => {
     expect(getValues(readGate(createMelody(6, -25)), 'isOpen', 3.2)).toEqual([true]);
@@ -45,10 +49,21 @@ describe('isOpen', () => {
     expect(getValues(readings, 'isOpen', 10)).toEqual([true]);
   });
 
+  it('turns true after 3 s of music that someone talks over', () => {
+    const readings = readGate(mixSounds(createMelody(6, -25), createSpeech(6, -28)));
+    expect(getValues(readings, 'isOpen', 3.2)).toEqual([true]);
+  });
+
+  it('turns false within 4 s of speech that follows music', () => {
+    const readings = readGate(createMelody(6, -25), createSpeech(12, -25));
+    expect(getValues(readings, 'isOpen', 10)).toEqual([false]);
+  });
+
   it.each([
     ['music below the gate level', () => createMelody(10, -50)],
     ['speech', () => createSpeech(30, -25)],
     ['a hum', () => createHum(15, -25)],
+    ['speech over a hum', () => mixSounds(createSpeech(30, -25), createHum(30, -30))],
     ['broadband noise', () => createNoise(15, -25)],
   ])('stays false for %s', (_name, createSound) => {
     expect(getValues(readGate(createSound()), 'isOpen')).toEqual([false]);
@@ -82,6 +97,13 @@ describe('isMusicSustained', () => {
     expect(getValues(readings, 'isMusicSustained', 3.2)).toEqual([true]);
   });
 
+  it('stays true while someone talks as loudly as the music', () => {
+    const talking = mixSounds(createMelody(30, -25), createSpeech(30, -25));
+    expect(getValues(readGate(createMelody(6, -25), talking), 'isMusicSustained', 3.2)).toEqual([
+      true,
+    ]);
+  });
+
   it('turns true as soon as music resumes after a short rest', () => {
     const readings = readGate(createMelody(6, -25), createSilence(2), createMelody(6, -25));
     expect(getValues(readings, 'isMusicSustained', 8.1)).toEqual([true]);
@@ -100,6 +122,12 @@ describe('isMusicSustained', () => {
   it('failure case 9: turns false when people talk after the needle lifts', () => {
     const readings = readGate(createMelody(6, -25), createSilence(1), createSpeech(30, -25));
     expect(getValues(readings, 'isMusicSustained', 11)).toEqual([false]);
+  });
+
+  it('turns true again for music after digital silence', () => {
+    const silence = new Float32Array(10 * SOUND_SAMPLE_RATE);
+    const readings = readGate(createMelody(6, -25), silence, createMelody(6, -25));
+    expect(getValues(readings, 'isMusicSustained', 19.2)).toEqual([true]);
   });
 
   it('turns false when only a hum has followed the music for over a minute', () => {

@@ -1,7 +1,7 @@
 import { type AnalysisFrame, FRAME_DURATION_MS } from '../analysis/frame-analyzer.ts';
+import { createClassifier } from './classifier.ts';
 import { createLevelMeter } from './level-meter.ts';
-import { createFeatureExtractor } from './music-features.ts';
-import { CLEAR_SCORE, computeMusicScore, SCORE_DELAY_MS } from './music-score.ts';
+import { FEATURE_DELAY_MS } from './music-features.ts';
 import { createSlidingMean } from './sliding-mean.ts';
 import { createSustainDetector } from './sustain-detector.ts';
 
@@ -28,15 +28,19 @@ export interface MusicGate {
 
 const LEVEL_HYSTERESIS_DB = 6;
 
+/** Opens the gate at once. docs/music-gate.md gives the margins to speech and noise. */
+const CLEAR_MUSIC_SCORE = 2.5;
 /** Opens the gate as a mean over 3 s more, for music that is noisy or out of tune. */
-const MEAN_SCORE = 0.075;
-/** Stands in for the score until the sound has lasted 3 s. */
-const NO_SCORE = -1;
+const MEAN_MUSIC_SCORE = 0.75;
+/** Stands in for the music score until the sound has lasted 3 s. */
+const NO_MUSIC_SCORE = -20;
+/** Above this speech score the gate is closed, whatever the music score. */
+const MAX_SPEECH_SCORE = -1;
 
 export function createMusicGate(): MusicGate {
   const levelMeter = createLevelMeter();
-  const featureExtractor = createFeatureExtractor();
-  const scoreMean = createSlidingMean(Math.round(SCORE_DELAY_MS / FRAME_DURATION_MS));
+  const classifier = createClassifier();
+  const musicScoreMean = createSlidingMean(Math.round(FEATURE_DELAY_MS / FRAME_DURATION_MS));
   const sustainDetector = createSustainDetector();
   let isAudible = false;
   let audibleMs = 0;
@@ -47,20 +51,15 @@ export function createMusicGate(): MusicGate {
       isAudible = levelDb > (isAudible ? GATE_LEVEL_DB - LEVEL_HYSTERESIS_DB : GATE_LEVEL_DB);
       audibleMs = isAudible ? audibleMs + FRAME_DURATION_MS : 0;
 
-      const features = featureExtractor.push(frame);
-      const score = computeMusicScore(features);
-      const hasLasted = audibleMs >= SCORE_DELAY_MS;
-      const meanScore = scoreMean.push(hasLasted ? score : NO_SCORE);
-      const isOpen =
-        hasLasted && (score >= CLEAR_SCORE || Math.min(score, meanScore) >= MEAN_SCORE);
+      const classification = classifier.push(frame);
+      const { musicScore, speechScore } = classification;
+      const hasLasted = audibleMs >= FEATURE_DELAY_MS;
+      const meanMusicScore = musicScoreMean.push(hasLasted ? musicScore : NO_MUSIC_SCORE);
+      const isMusic =
+        musicScore >= CLEAR_MUSIC_SCORE || Math.min(musicScore, meanMusicScore) >= MEAN_MUSIC_SCORE;
+      const isOpen = hasLasted && isMusic && speechScore <= MAX_SPEECH_SCORE;
 
-      const isMusicSustained = sustainDetector.push({
-        features,
-        score,
-        levelDb,
-        isAudible,
-        isOpen,
-      });
+      const isMusicSustained = sustainDetector.push({ classification, levelDb, isAudible, isOpen });
       return { levelDb, isAudible, isOpen, isMusicSustained };
     },
   };
