@@ -29,9 +29,9 @@ export interface MusicGate {
 const LEVEL_HYSTERESIS_DB = 6;
 
 /** Opens the gate at once. docs/music-gate.md gives the margins to speech and noise. */
-const CLEAR_MUSIC_SCORE = 2.5;
+const CLEAR_MUSIC_SCORE = 2;
 /** Opens the gate as a mean over 3 s more, for music that is noisy or out of tune. */
-const MEAN_MUSIC_SCORE = 0.75;
+const MEAN_MUSIC_SCORE = 0.25;
 /** Stands in for the music score until the sound has lasted 3 s. */
 const NO_MUSIC_SCORE = -20;
 /** Above this speech score the gate is closed, whatever the music score. */
