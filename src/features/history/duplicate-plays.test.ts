@@ -30,3 +30,7 @@ it('keeps a track that was restarted', async () => {
 it('keeps different tracks that started together', async () => {
   expect(await listKeptIds({ a: {}, b: { trackTitle: 'Lantern' } })).toEqual(['a', 'b']);
 });
+
+it('keeps a copy that names another pressing', async () => {
+  expect(await listKeptIds({ a: {}, b: { sourceId: 12 } })).toEqual(['a', 'b']);
+});

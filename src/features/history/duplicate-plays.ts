@@ -4,11 +4,12 @@ import type { Play } from './play';
 /** Covers clock differences between devices. A restart within this time is not a new play. */
 const SAME_START_TOLERANCE_MS = 8000;
 const CHECKED_PLAY_COUNT = 100;
+/** A copy with another pressing or cover stays, because deleting it would lose that. */
+const COMPARED_FIELDS = ['trackTitle', 'albumId', 'sourceId', 'artUrl'] as const;
 
 function isSamePlay(first: Play, second: Play): boolean {
   return (
-    first.trackTitle === second.trackTitle &&
-    first.albumId === second.albumId &&
+    COMPARED_FIELDS.every((field) => first[field] === second[field]) &&
     Math.abs(Date.parse(first.playedAt) - Date.parse(second.playedAt)) <= SAME_START_TOLERANCE_MS
   );
 }
