@@ -24,10 +24,13 @@ export function useColorTransition(targetColors: Colors): Colors {
     const startedAtMs = performance.now();
     const timer = setInterval(() => {
       const fraction = (performance.now() - startedAtMs) / ALBUM_TRANSITION_MS;
-      if (fraction >= 1) clearInterval(timer);
-      startTransition(() =>
-        setColors(fraction >= 1 ? targetColors : mixColors(startColors, targetColors, fraction)),
-      );
+      if (fraction < 1) {
+        startTransition(() => setColors(mixColors(startColors, targetColors, fraction)));
+        return;
+      }
+      // Not a transition, which a busy device could put off for seconds.
+      setColors(targetColors);
+      clearInterval(timer);
     }, STEP_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [targetColors]);
