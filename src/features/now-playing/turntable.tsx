@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
+import { Ripples } from '@/components/ui/ripples';
 import { DISC_LABEL_RATIO, VinylDisc } from '@/components/ui/vinyl-disc';
 import { FIXED_COLORS, SHADOWS } from '@/constants/colors';
 import { ALBUM_TRANSITION_MS } from '@/constants/motion';
 import { useColors } from '@/hooks/use-colors';
 import { useRotationStyle } from '@/hooks/use-rotation-style';
-
-import { Ripples } from './ripples';
 
 const DISC_RATIO = 0.8;
 const ROTATION_PERIOD_MS = 1800;

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Ripples } from '@/components/ui/ripples';
 import { FIXED_COLORS, SHADOWS } from '@/constants/colors';
 import { useNowPlaying } from '@/features/listening/use-now-playing';
 import { useSetting } from '@/features/settings/use-setting';
 import { useColors } from '@/hooks/use-colors';
 
-import { Ripples } from './ripples';
 import { Turntable } from './turntable';
 
 const MODE_ICONS = { cd: 'disc', radio: 'radio', playlist: 'musical-notes' } as const;
