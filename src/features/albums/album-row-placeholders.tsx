@@ -11,7 +11,7 @@ const LINE_WIDTHS = ['55%', '80%', '40%'] as const;
 
 /** The outline of the rows that are loading. */
 export function AlbumRowPlaceholders(): ReactElement {
-  const fill = { backgroundColor: useColors().inset, borderRadius: '$sm' } as const;
+  const fill = { backgroundColor: useColors().border, borderRadius: '$sm' } as const;
   return (
     <View accessible role="progressbar" aria-label="Finding albums">
       {ROW_OPACITIES.map((opacity) => (

@@ -4,6 +4,7 @@ import { ScrollView, useColorScheme } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { TintedBackground } from '@/components/ui/tinted-background';
 import { BASE_COLORS } from '@/constants/colors';
 import { tamaguiConfig } from '@/constants/tamagui-config';
 import { ColorsContext } from '@/hooks/use-colors';
@@ -14,10 +15,8 @@ export function RecoveryScreen({ retry }: { retry(): unknown }): ReactElement {
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme="base">
       <ColorsContext value={colors}>
-        <ScrollView
-          style={{ backgroundColor: colors.background }}
-          contentContainerStyle={{ flexGrow: 1 }}
-        >
+        <TintedBackground />
+        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
           <EmptyState
             icon="alert"
             title="Something went wrong"

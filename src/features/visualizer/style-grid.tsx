@@ -1,18 +1,19 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { ICON_SIZE, RADIUS, SPACE, TWO_COLUMN_MIN_WIDTH } from '@/constants/layout';
+import { ICON_SIZE, RADIUS, SPACE } from '@/constants/layout';
 import { ALBUM_TRANSITION_MS } from '@/constants/motion';
 import { useIsShowingLoops } from '@/features/loops/use-loops';
 import { VISUAL_STYLES, type VisualStyle } from '@/features/settings/settings-schema';
 import { useSetting } from '@/features/settings/use-setting';
 import { useColors } from '@/hooks/use-colors';
+import { useIsLargeScreen } from '@/hooks/use-is-large-screen';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
 
@@ -76,7 +77,7 @@ export function StyleGrid({ isVisible }: { isVisible: boolean }): ReactElement {
   const selectedStyle = useSetting('visualStyle');
   const isShowingLoops = useIsShowingLoops();
   const previews = useStylePreviews(isVisible);
-  const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 3 : 2;
+  const columnCount = useIsLargeScreen() ? 3 : 2;
 
   function selectStyle(visualStyle: VisualStyle): void {
     playSelectionHaptic();

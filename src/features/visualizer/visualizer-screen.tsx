@@ -7,6 +7,7 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { LoopLibrary } from '@/features/loops/loop-library';
 import { TabScreen, TabScrollView } from '@/features/navigation/tab-screen';
+import { useIsLargeScreen } from '@/hooks/use-is-large-screen';
 
 import { Backdrop } from './backdrop';
 import { OverlayButton } from './overlay-button';
@@ -17,7 +18,7 @@ import { useIsAppVisible } from './use-is-app-visible';
 const LIVE_VIEW_ASPECT_RATIO = 16 / 9;
 /** Keeps the first row of styles in sight on short screens. */
 const MAX_LIVE_VIEW_HEIGHT_FRACTION = 0.38;
-const COLUMN_WIDTH_RATIO = 1.5;
+const LARGE_SCREEN_COLUMN_RATIO = 1.5;
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
 export function VisualizerScreen(): ReactElement {
@@ -25,6 +26,7 @@ export function VisualizerScreen(): ReactElement {
   const isFocused = useIsFocused();
   const isVisible = useIsAppVisible() && isFocused;
   const [isLiveViewScrolledOut, setIsLiveViewScrolledOut] = useState(false);
+  const isLargeScreen = useIsLargeScreen();
   const window = useWindowDimensions();
   const liveViewHeight = Math.min(
     (window.width - 2 * SPACE.md) / LIVE_VIEW_ASPECT_RATIO,
@@ -40,7 +42,7 @@ export function VisualizerScreen(): ReactElement {
         }
       >
         <Columns
-          widthRatio={COLUMN_WIDTH_RATIO}
+          widthRatio={isLargeScreen ? LARGE_SCREEN_COLUMN_RATIO : 1}
           start={
             <>
               <View style={[styles.liveView, { height: liveViewHeight }]}>
