@@ -27,3 +27,14 @@ test('the section control follows the mouse wheel', async ({ launchApp }) => {
 
   await expect(page.getByRole('radio', { name: 'Pressing' })).toBeChecked();
 });
+
+test('the tapped track stays in view through a rotation', async ({ launchApp }) => {
+  const page = await launchApp({ path: ALBUM_PATH });
+  await openNotesAtTrack(page, 'The Long Veranda');
+  const heading = page.getByRole('heading', { name: 'The Long Veranda' });
+  await expect(heading).toBeInViewport();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(heading).toBeInViewport();
+});
