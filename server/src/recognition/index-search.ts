@@ -1,12 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Database } from '../db/database.ts';
+import { alignQuery } from './matching/alignment.ts';
 import { collectHits, sortProbes } from './matching/posting-hits.ts';
 import type { PreparedQuery } from './matching/prepared-query.ts';
-import { createProbes } from './matching/triplet-hash.ts';
+import { createProbes, type ProbeLimits } from './matching/probes.ts';
 import {
   isCertain,
   selectBestMatches,
-  verifyPlacement,
+  verifyAlignments,
+  type RecordingAlignment,
   type VerifiedMatch,
 } from './matching/verification.ts';
 import { findCandidates, selectBestCandidates, type Candidate } from './matching/voting.ts';
@@ -15,23 +17,23 @@ import { findVisibleSegments, readExcerpts, readPostings } from './storage/looku
 import type { Segment } from './storage/segments.ts';
 
 /** The limits of one pass over the index. They bound the cost of any query, crafted or not. */
-interface SearchPass {
-  peaksPerBlock: number;
-  probeCount: number;
+interface SearchPass extends ProbeLimits {
   maxPostingCount: number;
   /** Verified in a small index. A large one ranks more chance clusters above the true one, and gets more. */
   candidateCount: number;
 }
 
-const QUICK_PASS = {
-  peaksPerBlock: 20,
+const QUICK_PASS: SearchPass = {
+  peaksPerBlock: 24,
+  targetCount: 6,
   probeCount: 1000,
   maxPostingCount: 80_000,
   candidateCount: 10,
 };
-const FULL_PASS = {
-  peaksPerBlock: 70,
-  probeCount: 15_000,
+export const FULL_PASS: SearchPass = {
+  peaksPerBlock: 80,
+  targetCount: 9,
+  probeCount: 12_000,
   maxPostingCount: 500_000,
   candidateCount: 40,
 };
@@ -58,7 +60,7 @@ async function findSegmentCandidates(
   query: PreparedQuery,
   pass: SearchPass,
 ): Promise<SegmentCandidate[]> {
-  const probes = sortProbes(createProbes(query.peaks, pass.peaksPerBlock, pass.probeCount));
+  const probes = sortProbes(createProbes(query.peaks, pass));
   const candidateCount = Math.round(
     pass.candidateCount *
       Math.min(MAX_CANDIDATE_SCALE, 1 + sumFrameCounts(segments) / FRAMES_PER_CANDIDATE_SCALE),
@@ -88,11 +90,14 @@ async function findSegmentCandidates(
   return selectBestCandidates(candidates, candidateCount);
 }
 
-async function verifyCandidates(
+/** Runs one pass over `segments`, and aligns `query` with its best candidates. */
+export async function findAlignments(
   db: Database,
+  segments: Segment[],
   query: PreparedQuery,
-  candidates: SegmentCandidate[],
-): Promise<VerifiedMatch[]> {
+  pass: SearchPass,
+): Promise<RecordingAlignment[]> {
+  const candidates = await findSegmentCandidates(db, segments, query, pass);
   const radius = (EXCERPT_LENGTH_RATIO * query.frameCount) / 2;
   const excerpts = await readExcerpts(
     db,
@@ -107,15 +112,8 @@ async function verifyCandidates(
     const excerpt = excerpts[index];
     if (!excerpt) return [];
     const placement = { centerPosition: centerPosition - excerpt.startPosition, pitchShift };
-    return (
-      verifyPlacement(
-        query,
-        excerpt.recordingId,
-        decodeChunks(excerpt.chunks),
-        placement,
-        isEnrolled,
-      ) ?? []
-    );
+    const alignment = alignQuery(query, decodeChunks(excerpt.chunks), placement);
+    return { ...alignment, recordingId: excerpt.recordingId, isEnrolled };
   });
 }
 
@@ -133,13 +131,8 @@ export function searchIndex(
       const segments = await findVisibleSegments(trx, ownerId);
       const verified: VerifiedMatch[] = [];
       for (const pass of [QUICK_PASS, FULL_PASS]) {
-        verified.push(
-          ...(await verifyCandidates(
-            trx,
-            query,
-            await findSegmentCandidates(trx, segments, query, pass),
-          )),
-        );
+        const alignments = await findAlignments(trx, segments, query, pass);
+        verified.push(...verifyAlignments(query, alignments));
         if (verified.some(isCertain)) break;
       }
       return selectBestMatches(verified);

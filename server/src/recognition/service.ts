@@ -24,10 +24,12 @@ async function findMatches(
   const albums = input.currentAlbumId
     ? await findCatalogAlbums(db, input.currentAlbumId, ownerId)
     : [];
-  const recordingIds = albums.flatMap((album) =>
-    album.tracks.flatMap((track) => track.recordingId ?? []),
+  const recordings = albums.flatMap((album) =>
+    album.tracks.flatMap(({ recordingId }) =>
+      recordingId === null ? [] : { recordingId, isEnrolled: album.ownerId !== null },
+    ),
   );
-  const albumMatches = await searchAlbumOpenings(db, query, recordingIds, input.speedRatio);
+  const albumMatches = await searchAlbumOpenings(db, query, recordings, input.speedRatio);
   return albumMatches.length > 0 ? albumMatches : searchIndex(db, query, ownerId);
 }
 

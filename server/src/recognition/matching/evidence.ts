@@ -1,21 +1,15 @@
-import {
-  convertStrengthToProbability,
-  MAX_STRENGTH,
-  PITCH_LIMIT,
-  type Peak,
-} from '../../fingerprint.ts';
+import { PITCH_LIMIT, type Peak } from '../../fingerprint.ts';
 import { createTimeMapping, TIME_TOLERANCE_FRAMES, type Alignment } from './alignment.ts';
-import type { PreparedQuery } from './prepared-query.ts';
+import { getPeaksNear, getProbability, type PreparedQuery } from './prepared-query.ts';
+import { measureTuning } from './tuning.ts';
 
 const SPREAD_BLOCK_FRAME_COUNT = 32;
 const REPEAT_BIN_CENTS = 10;
 const MAX_CHANCE_PROBABILITY = 0.9;
 const TIME_DEVIATION_FRAMES = 0.8;
 const PITCH_DEVIATION_RATIO = 0.5;
-
-const PROBABILITY_BY_STRENGTH = Array.from({ length: MAX_STRENGTH + 1 }, (_, strength) =>
-  convertStrengthToProbability(strength),
-);
+/** About 0.4 s. Reverb moves the peak of a slowly starting note this far. */
+const NEARBY_FRAME_COUNT = 12;
 
 /** What an alignment says about a match. Tracks that share a key, a tempo or a drum loop pair many peaks too. */
 export interface Evidence {
@@ -23,21 +17,15 @@ export interface Evidence {
   spread: number;
   /** The weight of the reference peaks that would be paired by chance. */
   chanceWeight: number;
-  /** The share of the query's strongest peaks that are paired. They are music, not noise, so a true match explains them. */
-  strongestShare: number;
-  /** The weight of the paired reference peaks. */
-  referenceWeight: number;
-  /** About the number of pitches that occur once in the covered reference. More of them must then be paired. */
-  pitchVariety: number;
-  /** The weight of the pairs, from both of their peaks. */
-  pairWeight: number;
-  /** `pairWeight` with each pair scaled by how exactly it agrees. Another performance agrees only roughly. */
-  exactPairWeight: number;
+  /** Of the query's strong peaks whose pitch the reference has, the share that it has at about their time. */
+  timingShare: number;
+  /** How well the query's pitches that the reference lacks fit a semitone grid. Voices do not, and another piece's notes do. */
+  unexplainedTuning: number;
 }
 
 /** Returns a function that counts the `peaks` at about the pitch of one of them. */
 function createRepeatCounter(peaks: Peak[]): (peak: Peak) => number {
-  const counts = new Array<number>(PITCH_LIMIT / REPEAT_BIN_CENTS + 2).fill(0);
+  const counts = new Uint16Array(PITCH_LIMIT / REPEAT_BIN_CENTS + 2);
   for (const { pitch } of peaks) counts[Math.floor(pitch / REPEAT_BIN_CENTS) + 1]++;
   return ({ pitch }) => {
     const bin = Math.floor(pitch / REPEAT_BIN_CENTS) + 1;
@@ -45,20 +33,15 @@ function createRepeatCounter(peaks: Peak[]): (peak: Peak) => number {
   };
 }
 
-function measureSpread({ pairs }: Alignment): number {
-  const weightByBlock: number[] = [];
-  for (const { query } of pairs) {
-    const block = Math.floor(query.time / SPREAD_BLOCK_FRAME_COUNT);
-    weightByBlock[block] = (weightByBlock[block] ?? 0) + query.voteWeight;
-  }
+function measureSpread(query: PreparedQuery, { pairs }: Alignment): number {
+  const weightByBlock = new Float64Array(Math.ceil(query.frameCount / SPREAD_BLOCK_FRAME_COUNT));
+  for (const { query: peak } of pairs)
+    weightByBlock[Math.floor(peak.time / SPREAD_BLOCK_FRAME_COUNT)] += peak.voteWeight;
   return weightByBlock.reduce((sum, weight) => sum + Math.sqrt(weight), 0);
 }
 
-function measureChanceWeight(
-  query: PreparedQuery,
-  alignment: Alignment,
-  countRepeats: (peak: Peak) => number,
-): number {
+function measureChanceWeight(query: PreparedQuery, alignment: Alignment): number {
+  const countRepeats = createRepeatCounter(alignment.coveredPeaks);
   const probabilityPerPeak = (2 * TIME_TOLERANCE_FRAMES) / (query.endTime - query.startTime + 1);
   let chanceWeight = 0;
   for (const reference of alignment.coveredPeaks) {
@@ -67,56 +50,63 @@ function measureChanceWeight(
     const probability = probabilityPerPeak * query.peakCountByPitch[pitch];
     chanceWeight +=
       Math.min(MAX_CHANCE_PROBABILITY, probability) *
-      Math.sqrt(PROBABILITY_BY_STRENGTH[reference.strength] / countRepeats(reference));
+      Math.sqrt(getProbability(reference) / countRepeats(reference));
   }
   return chanceWeight;
 }
 
-function measureStrongestShare({ strongestPeaks }: PreparedQuery, { pairs }: Alignment): number {
-  const pairedPeaks = new Set(pairs.map((pair) => pair.query));
-  let pairedWeight = 0;
-  let totalWeight = 0;
-  for (const peak of strongestPeaks) {
-    const weight = 1 / Math.sqrt(peak.repeatCount);
-    totalWeight += weight;
-    if (pairedPeaks.has(peak)) pairedWeight += weight;
+/** Returns, for each query peak, the frames to the nearest reference peak of its pitch, or Infinity. */
+function measureTimeDistances(query: PreparedQuery, alignment: Alignment): Float32Array {
+  const toQueryTime = createTimeMapping(query, alignment);
+  const distances = new Float32Array(query.peaks.length).fill(Infinity);
+  for (const reference of alignment.coveredPeaks) {
+    const time = toQueryTime(reference.time);
+    const pitch = reference.pitch + alignment.pitchShift;
+    for (const peak of getPeaksNear(query, pitch)) {
+      if (Math.abs(peak.pitch - pitch) < peak.pitchTolerance)
+        distances[peak.index] = Math.min(distances[peak.index], Math.abs(peak.time - time));
+    }
   }
-  return pairedWeight / totalWeight;
+  return distances;
 }
 
-/** A peak weighs more when it is strong and its pitch is rare. `alignment` must have a pair. */
+function measureTimingShare({ peaks }: PreparedQuery, distances: Float32Array): number {
+  let nearbyWeight = 0;
+  let samePitchWeight = 0;
+  for (const { index, musicWeight } of peaks) {
+    if (distances[index] < Infinity) samePitchWeight += musicWeight;
+    if (distances[index] < NEARBY_FRAME_COUNT) nearbyWeight += musicWeight;
+  }
+  return nearbyWeight / samePitchWeight;
+}
+
+/** `alignment` must have a pair. */
 export function measureEvidence(query: PreparedQuery, alignment: Alignment): Evidence {
+  const distances = measureTimeDistances(query, alignment);
+  return {
+    spread: measureSpread(query, alignment),
+    chanceWeight: measureChanceWeight(query, alignment),
+    timingShare: measureTimingShare(query, distances),
+    unexplainedTuning: measureTuning(
+      query.peaks.filter(({ index }) => distances[index] === Infinity),
+    ),
+  };
+}
+
+/** Sums the pairs by how strong, rare and exact they are. Another performance or repeat agrees only roughly. */
+export function measurePairWeight(query: PreparedQuery, alignment: Alignment): number {
   const countRepeats = createRepeatCounter(alignment.coveredPeaks);
   const toQueryTime = createTimeMapping(query, alignment);
-  let referenceWeight = 0;
   let pairWeight = 0;
-  let exactPairWeight = 0;
-
   for (const { reference, query: peak } of alignment.pairs) {
-    const probability = PROBABILITY_BY_STRENGTH[reference.strength];
-    const repeatCount = countRepeats(reference);
     const weight =
-      (probability * PROBABILITY_BY_STRENGTH[peak.strength]) ** 0.25 /
-      (repeatCount * peak.repeatCount) ** 0.4;
+      (getProbability(reference) * getProbability(peak)) ** 0.25 /
+      (countRepeats(reference) * peak.repeatCount) ** 0.4;
     const timeError = (toQueryTime(reference.time) - peak.time) / TIME_DEVIATION_FRAMES;
     const pitchError =
       (reference.pitch + alignment.pitchShift - peak.pitch) /
       (PITCH_DEVIATION_RATIO * peak.pitchTolerance);
-    referenceWeight += Math.sqrt(probability) / repeatCount;
-    pairWeight += weight;
-    exactPairWeight += weight * Math.exp(-(timeError ** 2 + pitchError ** 2) / 2);
+    pairWeight += weight * Math.exp(-(timeError ** 2 + pitchError ** 2) / 2);
   }
-
-  return {
-    spread: measureSpread(alignment),
-    chanceWeight: measureChanceWeight(query, alignment, countRepeats),
-    strongestShare: measureStrongestShare(query, alignment),
-    referenceWeight,
-    pitchVariety: alignment.coveredPeaks.reduce(
-      (sum, peak) => sum + 1 / countRepeats(peak) ** 2,
-      0,
-    ),
-    pairWeight,
-    exactPairWeight,
-  };
+  return pairWeight;
 }

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { collectHits, sortProbes } from './posting-hits.ts';
 import { createPostingValue } from './postings.ts';
-import { getAnchorPitch, type Probe } from './triplet-hash.ts';
+import type { Probe } from './probes.ts';
+import { getAnchorPitch } from './triplet-hash.ts';
 
 const distinctKeys = fc.uniqueArray(fc.nat(60));
 

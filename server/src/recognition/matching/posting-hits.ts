@@ -1,7 +1,8 @@
 import { FRAME_DURATION_MS } from '../../fingerprint.ts';
 import { getFinePitch, getPosition, type Postings } from './postings.ts';
+import type { Probe } from './probes.ts';
 import { sortIndexesByKey } from './radix-sort.ts';
-import { getAnchorPitch, type Probe } from './triplet-hash.ts';
+import { getAnchorPitch } from './triplet-hash.ts';
 import { addHit, createHits, type Hits } from './voting.ts';
 
 /** Looped music and crafted queries repeat one key many times. */

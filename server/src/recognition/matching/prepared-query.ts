@@ -1,8 +1,9 @@
 import {
   convertPitchToFrequency,
   convertStrengthToLogOdds,
+  convertStrengthToProbability,
+  MAX_STRENGTH,
   PITCH_LIMIT,
-  selectStrongestPeaks,
   type Fingerprint,
   type Peak,
 } from '../../fingerprint.ts';
@@ -13,9 +14,12 @@ const MIN_PITCH_TOLERANCE_CENTS = 6;
 const FREQUENCY_TOLERANCE_HZ = 1.5;
 const REPEAT_TOLERANCE_CENTS = 12;
 const LOG_ODDS_EXPONENT = 0.1;
-const STRONGEST_PEAK_COUNT = 40;
 /** More than sound produces. It bounds the cost of comparing a crafted query. */
 const MAX_PEAKS_PER_BAND = 64;
+
+const PROBABILITY_BY_STRENGTH = Array.from({ length: MAX_STRENGTH + 1 }, (_, strength) =>
+  convertStrengthToProbability(strength),
+);
 
 export interface QueryPeak extends Peak {
   pitchTolerance: number;
@@ -23,6 +27,8 @@ export interface QueryPeak extends Peak {
   repeatCount: number;
   /** The weight of this peak's vote for a candidate. */
   voteWeight: number;
+  /** High for the strongest peaks, which are music and not noise, so that a true match explains them. */
+  musicWeight: number;
   index: number;
 }
 
@@ -33,10 +39,14 @@ export interface PreparedQuery {
   /** The times of the first and the last peak. */
   startTime: number;
   endTime: number;
-  strongestPeaks: QueryPeak[];
   /** For each cent, the number of peaks whose tolerance covers it. */
   peakCountByPitch: Uint16Array;
   bands: QueryPeak[][];
+}
+
+/** Returns the probability that `peak` is found in both a reference and a noisy query. */
+export function getProbability({ strength }: Peak): number {
+  return PROBABILITY_BY_STRENGTH[strength];
 }
 
 export function getPeaksNear({ bands }: Pick<PreparedQuery, 'bands'>, pitch: number): QueryPeak[] {
@@ -74,6 +84,7 @@ export function prepareQuery(fingerprint: Fingerprint): PreparedQuery {
       pitchTolerance: getPitchTolerance(pitch),
       repeatCount: 0,
       voteWeight: 0,
+      musicWeight: 0,
       index: peaks.length,
     };
     peaks.push(peak);
@@ -87,6 +98,7 @@ export function prepareQuery(fingerprint: Fingerprint): PreparedQuery {
     peak.voteWeight =
       Math.exp(LOG_ODDS_EXPONENT * convertStrengthToLogOdds(peak.strength)) /
       Math.sqrt(peak.repeatCount);
+    peak.musicWeight = getProbability(peak) ** 2 / Math.sqrt(peak.repeatCount);
   }
 
   return {
@@ -94,7 +106,6 @@ export function prepareQuery(fingerprint: Fingerprint): PreparedQuery {
     peaks,
     startTime: peaks[0]?.time ?? 0,
     endTime: peaks.at(-1)?.time ?? 0,
-    strongestPeaks: selectStrongestPeaks(peaks, STRONGEST_PEAK_COUNT),
     peakCountByPitch: countPeaksByPitch(peaks),
     bands,
   };

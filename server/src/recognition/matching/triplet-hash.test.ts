@@ -3,12 +3,14 @@ import { expect, it } from 'vitest';
 import { MAX_STRENGTH, PITCH_LIMIT } from '../../fingerprint.ts';
 import { getFinePitch } from './postings.ts';
 import { prepareQuery } from './prepared-query.ts';
+import { createProbes } from './probes.ts';
 import { MAX_PITCH_SHIFT } from './speed.ts';
-import { createProbes, getAnchorPitch, hashReference, KEY_BITS } from './triplet-hash.ts';
+import { getAnchorPitch, hashReference, KEY_BITS } from './triplet-hash.ts';
 import { MAX_DELAY_FRAMES, MAX_INTERVAL_CENTS } from './triplets.ts';
 
 const FUZZ_OPTIONS = { seed: 1, numRuns: 500 };
 const ANCHOR_TIME = 30;
+const PROBE_LIMITS = { peaksPerBlock: 3, targetCount: 2, probeCount: 100 };
 
 const delayArbitrary = fc.integer({ min: 1 - MAX_DELAY_FRAMES, max: MAX_DELAY_FRAMES - 1 });
 const tripletArbitrary = fc
@@ -39,7 +41,7 @@ it('probes the key of a triplet at any supported pitch shift', () => {
           frameCount: 64,
           peaks: peaks.map((peak) => ({ ...peak, pitch: peak.pitch + pitchShift })),
         });
-        expect(createProbes(query.peaks, 3, 100).map(({ key }) => key)).toContain(
+        expect(createProbes(query.peaks, PROBE_LIMITS).map(({ key }) => key)).toContain(
           hashReference(peaks).keys[0],
         );
       },

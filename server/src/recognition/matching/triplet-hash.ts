@@ -1,9 +1,8 @@
 import { PITCH_LIMIT, type Peak } from '../../fingerprint.ts';
 import { createPostingValue, FINE_PITCH_STEP_COUNT, type Postings } from './postings.ts';
-import type { QueryPeak } from './prepared-query.ts';
 import { MAX_PITCH_SHIFT } from './speed.ts';
 import {
-  convertProbabilityToCost,
+  computeStrengthCost,
   groupIntoBlocks,
   listTriplets,
   MAX_DELAY_FRAMES,
@@ -19,15 +18,12 @@ export const KEY_BITS = 26;
 const REFERENCE_PEAKS_PER_BLOCK = 32;
 const REFERENCE_TARGET_COUNT = 5;
 const POSTINGS_PER_BLOCK = 96;
-const QUERY_TARGET_COUNT = 8;
-/** A triplet has several keys, and the cheapest probes come from about this share of as many triplets. */
-const TRIPLETS_PER_PROBE = 0.4;
 
 const PITCH_BIN_CENTS = 200;
 const INTERVAL_BIN_CENTS = 100 / 6;
-const INTERVAL_ERROR_CENTS = 3.5;
+const INTERVAL_ERROR_CENTS = 5;
 const DELAY_BIN_FRAMES = 3;
-const DELAY_ERROR_FRAMES = 0.7;
+const DELAY_ERROR_FRAMES = 1.1;
 
 /** One digit of a key. Bin `zeroBin` is centred on 0, because semitone intervals and simultaneous notes are common. */
 interface Dimension {
@@ -67,17 +63,10 @@ const PITCH: Dimension = {
   error: MAX_PITCH_SHIFT,
 };
 /** Keys that one triplet probes differ in the last digits, so their rows lie close together. */
-const DIMENSIONS = [INTERVAL, INTERVAL, DELAY, DELAY, PITCH];
-
-/** A key to look up, for a triplet of the query. */
-export interface Probe {
-  key: number;
-  triplet: Triplet<QueryPeak>;
-  cost: number;
-}
+export const DIMENSIONS = [INTERVAL, INTERVAL, DELAY, DELAY, PITCH];
 
 /** Returns a value for each of `DIMENSIONS`. */
-function measureTriplet({ anchor, middle, upper }: Triplet): number[] {
+export function measureTriplet({ anchor, middle, upper }: Triplet): number[] {
   return [
     middle.pitch - anchor.pitch,
     upper.pitch - anchor.pitch,
@@ -88,7 +77,7 @@ function measureTriplet({ anchor, middle, upper }: Triplet): number[] {
 }
 
 /** The integer part of the result is the bin of `value`. */
-function getBinPosition({ binSize, zeroBin }: Dimension, value: number): number {
+export function getBinPosition({ binSize, zeroBin }: Dimension, value: number): number {
   return value / binSize + zeroBin + 0.5;
 }
 
@@ -108,7 +97,7 @@ export function hashReference(peaks: Peak[]): Postings {
   let postingCount = 0;
   for (const blockIndex of blocks.keys()) {
     for (const triplet of selectLowestCost(
-      listTriplets(blocks, blockIndex, REFERENCE_TARGET_COUNT),
+      listTriplets(blocks, blockIndex, REFERENCE_TARGET_COUNT, computeStrengthCost),
       POSTINGS_PER_BLOCK,
     )) {
       const { time, pitch } = triplet.anchor;
@@ -124,42 +113,4 @@ export function hashReference(peaks: Peak[]): Postings {
 export function getAnchorPitch(key: number, finePitch: number): number {
   const binPosition = (key % PITCH.binCount) + (finePitch + 0.5) / FINE_PITCH_STEP_COUNT;
   return (binPosition - PITCH.zeroBin - 0.5) * PITCH.binSize;
-}
-
-/** Adds a probe for every key that `triplet` may have in the reference. A value near a bin's edge doubles them. */
-function appendProbes(probes: Probe[], triplet: Triplet<QueryPeak>): void {
-  const startIndex = probes.length;
-  probes.push({ key: 0, triplet, cost: triplet.cost });
-  measureTriplet(triplet).forEach((value, dimensionIndex) => {
-    const dimension = DIMENSIONS[dimensionIndex];
-    const low = getBinPosition(dimension, value - dimension.error);
-    const high = getBinPosition(dimension, value + dimension.error);
-    const bin = Math.floor(low);
-    const nextBinShare = (high - bin - 1) / (high - low);
-    const nextBinCost = nextBinShare > 0 ? convertProbabilityToCost(nextBinShare) : 0;
-    const binCost = nextBinShare > 0 ? convertProbabilityToCost(1 - nextBinShare) : 0;
-    for (let index = startIndex, endIndex = probes.length; index < endIndex; index++) {
-      const probe = probes[index];
-      probe.key = probe.key * dimension.binCount + bin;
-      if (nextBinShare > 0)
-        probes.push({ key: probe.key + 1, triplet, cost: probe.cost + nextBinCost });
-      probe.cost += binCost;
-    }
-  });
-}
-
-/** Returns the `probeCount` keys that are most likely to occur in the reference of the query. */
-export function createProbes(
-  peaks: QueryPeak[],
-  peaksPerBlock: number,
-  probeCount: number,
-): Probe[] {
-  const blocks = groupIntoBlocks(peaks, peaksPerBlock);
-  const triplets = ([] as Triplet<QueryPeak>[]).concat(
-    ...blocks.map((_, blockIndex) => listTriplets(blocks, blockIndex, QUERY_TARGET_COUNT)),
-  );
-  const probes: Probe[] = [];
-  for (const triplet of selectLowestCost(triplets, TRIPLETS_PER_PROBE * probeCount))
-    appendProbes(probes, triplet);
-  return selectLowestCost(probes, probeCount);
 }

@@ -6,7 +6,7 @@ export const MAX_DELAY_FRAMES = 16;
 export const MAX_INTERVAL_CENTS = 1800;
 /** Peaks closer than this could change order between reference and query. */
 const MIN_INTERVAL_CENTS = 30;
-const COST_PER_NAT = 16;
+export const COST_PER_NAT = 16;
 
 /** Three nearby peaks in ascending order of pitch. Unlike their order in time, reverb does not change it. */
 export interface Triplet<Member extends Peak = Peak> {
@@ -17,6 +17,14 @@ export interface Triplet<Member extends Peak = Peak> {
   cost: number;
 }
 
+/** Ranks count from 0, the strongest: the anchor's in its block, and the targets' in its target zone. */
+export type TripletCostFunction = (
+  triplet: Triplet,
+  anchorRank: number,
+  middleRank: number,
+  upperRank: number,
+) => number;
+
 /** A negative log-probability as an integer, so that costs add up and can be counted. */
 export function convertProbabilityToCost(probability: number): number {
   return Math.round(-COST_PER_NAT * Math.log(probability));
@@ -25,6 +33,15 @@ export function convertProbabilityToCost(probability: number): number {
 const COST_BY_STRENGTH = Array.from({ length: MAX_STRENGTH + 1 }, (_, strength) =>
   convertProbabilityToCost(convertStrengthToProbability(strength)),
 );
+
+/** The cost that all three peaks survive a noisy room. */
+export function computeStrengthCost({ anchor, middle, upper }: Triplet): number {
+  return (
+    COST_BY_STRENGTH[anchor.strength] +
+    COST_BY_STRENGTH[middle.strength] +
+    COST_BY_STRENGTH[upper.strength]
+  );
+}
 
 /** Returns the `maxCount` items of lowest cost in their original order, in linear time. */
 export function selectLowestCost<Item extends { cost: number }>(
@@ -86,24 +103,25 @@ export function listTriplets<Member extends Peak>(
   blocks: Member[][],
   blockIndex: number,
   targetCount: number,
+  computeCost: TripletCostFunction,
 ): Triplet<Member>[] {
   const nearbyPeaks = listNearbyPeaks(blocks, blockIndex).sort((a, b) => b.strength - a.strength);
   const triplets: Triplet<Member>[] = [];
-  for (const anchor of blocks[blockIndex]) {
+  blocks[blockIndex].forEach((anchor, anchorRank) => {
     const targets: Member[] = [];
     for (const peak of nearbyPeaks) {
       if (isInTargetZone(anchor, peak) && targets.push(peak) === targetCount) break;
     }
-    for (const middle of targets) {
-      for (const upper of targets) {
+    for (let middleRank = 0; middleRank < targets.length; middleRank++) {
+      for (let upperRank = 0; upperRank < targets.length; upperRank++) {
+        const middle = targets[middleRank];
+        const upper = targets[upperRank];
         if (upper.pitch - middle.pitch < MIN_INTERVAL_CENTS) continue;
-        const cost =
-          COST_BY_STRENGTH[anchor.strength] +
-          COST_BY_STRENGTH[middle.strength] +
-          COST_BY_STRENGTH[upper.strength];
-        triplets.push({ anchor, middle, upper, cost });
+        const triplet = { anchor, middle, upper, cost: 0 };
+        triplet.cost = computeCost(triplet, anchorRank, middleRank, upperRank);
+        triplets.push(triplet);
       }
     }
-  }
+  });
   return triplets;
 }

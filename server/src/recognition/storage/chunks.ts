@@ -6,6 +6,7 @@ import {
   sliceReference,
   type Peak,
 } from '../../fingerprint.ts';
+import { groupBy } from '../../group-by.ts';
 
 /** About 8 s, which keeps a chunk below the 2 KB at which PostgreSQL moves a value out of its row. */
 export const CHUNK_FRAME_COUNT = 256;
@@ -55,7 +56,5 @@ export async function readChunks(
     .orderBy('recording_id')
     .orderBy('start_frame')
     .execute();
-  const chunksByRecording = new Map<number, Chunk[]>(recordingIds.map((id) => [id, []]));
-  for (const row of rows) chunksByRecording.get(row.recording_id)?.push(row);
-  return chunksByRecording;
+  return groupBy(rows, (row) => row.recording_id);
 }

@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.ts';
+import { groupBy } from '../../group-by.ts';
 import { HASH_VERSION } from '../matching/triplet-hash.ts';
 import { decodeChunks, readChunks } from './chunks.ts';
 import { selectSegmentsToMerge } from './merge-policy.ts';
@@ -57,13 +58,8 @@ async function runCompactionStep(
 }
 
 async function findOwnersToCompact(db: Database): Promise<(string | null)[]> {
-  const segmentsByOwner = new Map<string | null, Segment[]>();
-  for (const segment of await db.selectFrom('index_segments').selectAll().execute()) {
-    const segments = segmentsByOwner.get(segment.owner_id) ?? [];
-    segments.push(segment);
-    segmentsByOwner.set(segment.owner_id, segments);
-  }
-  return [...segmentsByOwner]
+  const allSegments = await db.selectFrom('index_segments').selectAll().execute();
+  return [...groupBy(allSegments, (segment) => segment.owner_id)]
     .filter(
       ([, segments]) => segments.some(isOutdated) || selectSegmentsToMerge(segments).length > 0,
     )

@@ -153,7 +153,8 @@ describe('searchAlbumOpenings', () => {
   it('matches from the stored peaks alone', async () => {
     const recordingIds = await addTunes([1, 2, 3]);
     await context.db.deleteFrom('index_buckets').execute();
-    expect(await searchAlbumOpenings(context.db, createQuery(2), recordingIds)).toMatchObject([
+    const recordings = recordingIds.map((recordingId) => ({ recordingId, isEnrolled: false }));
+    expect(await searchAlbumOpenings(context.db, createQuery(2), recordings)).toMatchObject([
       { recordingId: recordingIds[1] },
     ]);
   });
