@@ -14,7 +14,6 @@ export function NotFoundScreen(): ReactElement {
     <>
       <TintedBackground />
       <ScreenScrollView>
-        {' '}
         <EmptyState
           icon="help"
           title="Nothing here"
