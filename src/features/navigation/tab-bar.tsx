@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -66,6 +66,8 @@ export function TabBar({
     ? Gesture.Pan().activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     : Gesture.Pan().activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
   const drag = pan
+    // With a mouse, the end of a drag is also a click on the tab where it began.
+    .enabled(Platform.OS !== 'web')
     .onUpdate(({ x, y }) => {
       'worklet';
       indicatorIndex.set(clamp((isVertical ? y : x) / tabLength - 0.5, 0, LAST_TAB_INDEX));
