@@ -27,6 +27,7 @@ const DELAY_ERROR_FRAMES = 0.8;
 const PITCH_BIN_COUNT = PITCH_LIMIT / PITCH_BIN_CENTS;
 const INTERVAL_BIN_COUNT = MAX_INTERVAL_CENTS / INTERVAL_BIN_CENTS + 1;
 const DELAY_BIN_COUNT = (2 * MAX_DELAY_FRAMES) / DELAY_BIN_FRAMES + 1;
+const KEY_COUNT = PITCH_BIN_COUNT * INTERVAL_BIN_COUNT * DELAY_BIN_COUNT;
 
 /** The range of pitch shifts to search, in cents. */
 export interface PitchShiftRange {
@@ -43,7 +44,7 @@ export const FULL_PITCH_SHIFT_RANGE: PitchShiftRange = {
 export interface PairTable {
   range: PitchShiftRange;
   votes: Vote[];
-  voteIndexesByKey: Map<number, number[]>;
+  voteIndexesByKey: (number[] | undefined)[];
 }
 
 function computeKey(pitch: number, interval: number, delay: number): number {
@@ -71,7 +72,7 @@ function forEachPair<Member extends Peak>(
 
 export function createPairTable(query: PreparedQuery, range: PitchShiftRange): PairTable {
   const votes: Vote[] = [];
-  const voteIndexesByKey = new Map<number, number[]>();
+  const voteIndexesByKey = new Array<number[] | undefined>(KEY_COUNT);
   forEachPair(
     selectStrongestPeaks(query.peaks, QUERY_PEAK_COUNT),
     QUERY_PEAKS_PER_BLOCK,
@@ -83,8 +84,8 @@ export function createPairTable(query: PreparedQuery, range: PitchShiftRange): P
         for (const intervalError of [-INTERVAL_ERROR_CENTS, INTERVAL_ERROR_CENTS]) {
           for (const delayError of [-DELAY_ERROR_FRAMES, DELAY_ERROR_FRAMES]) {
             const key = computeKey(pitch, interval + intervalError, delay + delayError);
-            const voteIndexes = voteIndexesByKey.get(key);
-            if (!voteIndexes) voteIndexesByKey.set(key, [voteIndex]);
+            const voteIndexes = voteIndexesByKey[key];
+            if (!voteIndexes) voteIndexesByKey[key] = [voteIndex];
             else if (voteIndexes.at(-1) !== voteIndex && voteIndexes.length < MAX_VOTES_PER_KEY)
               voteIndexes.push(voteIndex);
           }
@@ -102,9 +103,10 @@ export function collectPairHits(
 ): Hits {
   const hits = { ...createHits(referencePeaks.length), votes };
   forEachPair(referencePeaks, REFERENCE_PEAKS_PER_BLOCK, (anchor, target) => {
-    const voteIndexes = voteIndexesByKey.get(
-      computeKey(anchor.pitch, target.pitch - anchor.pitch, target.time - anchor.time),
-    );
+    const voteIndexes =
+      voteIndexesByKey[
+        computeKey(anchor.pitch, target.pitch - anchor.pitch, target.time - anchor.time)
+      ];
     if (!voteIndexes) return;
     for (const voteIndex of voteIndexes) {
       const pitchShift = votes[voteIndex].peaks[0].pitch - anchor.pitch;
