@@ -33,7 +33,7 @@ const QUICK_PASS: SearchPass = {
 export const FULL_PASS: SearchPass = {
   peaksPerBlock: 80,
   targetCount: 9,
-  probeCount: 12_000,
+  probeCount: 8000,
   maxPostingCount: 500_000,
   candidateCount: 40,
 };

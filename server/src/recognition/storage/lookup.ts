@@ -9,8 +9,8 @@ import { hasOwner, toIntegerArray } from './sql.ts';
 
 /** Compaction keeps an owner below this number. During a bulk import the smallest segments wait for it. */
 const MAX_SEGMENTS_PER_OWNER = 32;
-/** A segment up to this size (3 hours) is read without the limit, whose ranking would double the time. */
-const MAX_UNLIMITED_POSTING_COUNT = 1_000_000;
+/** A segment up to this size (12 hours) is read without the limit, which it does not reach and whose ranking takes time. */
+const MAX_UNLIMITED_POSTING_COUNT = 4_000_000;
 
 interface BucketsRow {
   buckets: string | null;
