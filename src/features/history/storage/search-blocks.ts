@@ -28,6 +28,12 @@ function groupLinesByBlock(rows: PlayRow[]): Map<number, Set<string>> {
   return linesByKey;
 }
 
+/** Returns the remaining parts of `block`. A first sync only adds lines, and need not split it. */
+function removeLines(block: SearchBlock | undefined, lines: Set<string>): string[] {
+  if (!block) return [];
+  return lines.size === 0 ? [block] : block.split('\n').filter((line) => !lines.has(line));
+}
+
 interface BlockEdit {
   key: number;
   apply(block: SearchBlock | undefined): SearchBlock;
@@ -42,10 +48,8 @@ export function listBlockEdits(oldRows: PlayRow[], newRows: PlayRow[]): BlockEdi
     const newLines = [...(newLinesByKey.get(key) ?? [])];
     if (newLines.length === oldLines.size && newLines.every((line) => oldLines.has(line)))
       return [];
-    const apply: BlockEdit['apply'] = (block) => {
-      const keptLines = block ? block.split('\n').filter((line) => !oldLines.has(line)) : [];
-      return keptLines.concat(newLines).join('\n');
-    };
+    const apply: BlockEdit['apply'] = (block) =>
+      [...removeLines(block, oldLines), ...newLines].join('\n');
     return [{ key, apply }];
   });
 }
