@@ -10,6 +10,8 @@ const TIME_DEVIATION_FRAMES = 0.8;
 const PITCH_DEVIATION_RATIO = 0.5;
 /** About 0.4 s. Reverb moves the peak of a slowly starting note this far. */
 const NEARBY_FRAME_COUNT = 12;
+/** About 10 s, the length that acceptance is fitted on. The sums of a longer query grow by chance alone. */
+const USUAL_FRAME_COUNT = 320;
 
 /** What an alignment says about a match. Tracks that share a key, a tempo or a drum loop pair many peaks too. */
 export interface Evidence {
@@ -83,9 +85,10 @@ function measureTimingShare({ peaks }: PreparedQuery, distances: Float32Array): 
 /** `alignment` must have a pair. */
 export function measureEvidence(query: PreparedQuery, alignment: Alignment): Evidence {
   const distances = measureTimeDistances(query, alignment);
+  const lengthScale = Math.min(1, USUAL_FRAME_COUNT / query.frameCount);
   return {
-    spread: measureSpread(query, alignment),
-    chanceWeight: measureChanceWeight(query, alignment),
+    spread: lengthScale * measureSpread(query, alignment),
+    chanceWeight: lengthScale * measureChanceWeight(query, alignment),
     timingShare: measureTimingShare(query, distances),
     unexplainedTuning: measureTuning(
       query.peaks.filter(({ index }) => distances[index] === Infinity),
