@@ -9,4 +9,4 @@ export * from './reference.ts';
 export * from './gate/index.ts';
 export * from './segmentation/index.ts';
 export * from './peaks/candidate-detector.ts';
-export * from './peaks/peak-model.ts';
+export * from './network.ts';

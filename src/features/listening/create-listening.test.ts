@@ -218,7 +218,7 @@ describe('history', () => {
     expect(await app.listPlays()).toMatchObject([{ trackTitle: 'Low Tide' }]);
   });
 
-  it('keeps the play when the user gives up the correction', async () => {
+  it('keeps the play when the user cancels the correction', async () => {
     const { room } = await startPlaying();
     const endCorrection = app.runtime.listening.beginCorrection();
     endCorrection();

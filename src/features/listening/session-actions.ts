@@ -20,7 +20,7 @@ type SessionActions = Pick<
   | 'endSession'
 >;
 
-/** The match that the user has called wrong, until they choose the right album or give up. */
+/** The match that the user has called wrong, until they choose the right album or cancel. */
 interface Correction {
   wrongAlbumId: string;
   wrongPlayId: number;

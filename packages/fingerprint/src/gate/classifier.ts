@@ -1,5 +1,5 @@
 import type { AnalysisFrame } from '../analysis/frame-analyzer.ts';
-import { computeLogOdds } from '../peaks/peak-model.ts';
+import { computeLogOdds } from '../network.ts';
 import { createFeatureExtractor, listModelInputs } from './music-features.ts';
 import { MUSIC_MODEL, SPEECH_MODEL } from './trained-models.ts';
 

@@ -1,5 +1,5 @@
 import { createCandidateDetector } from './candidate-detector.ts';
-import { type PeakModel, computeLogOdds } from './peak-model.ts';
+import { type Network, computeLogOdds } from '../network.ts';
 import { type Peak, convertLogOddsToStrength } from './peak.ts';
 
 export interface PeakDetector {
@@ -7,7 +7,7 @@ export interface PeakDetector {
   push(magnitudes: Float32Array): Peak[];
 }
 
-export function createPeakDetector(model: PeakModel): PeakDetector {
+export function createPeakDetector(model: Network): PeakDetector {
   const detector = createCandidateDetector();
   return {
     push: (magnitudes) =>

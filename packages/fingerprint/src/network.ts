@@ -4,8 +4,8 @@ export interface HiddenUnit {
   outputWeight: number;
 }
 
-/** A network with one hidden ReLU layer that rates a peak from its features. */
-export interface PeakModel {
+/** A network with one hidden ReLU layer that rates a peak, or a sound for the music gate, from its features. */
+export interface Network {
   units: HiddenUnit[];
   bias: number;
 }
@@ -17,8 +17,8 @@ export function computeActivation({ weights, bias }: HiddenUnit, features: numbe
   return sum > 0 ? sum : 0;
 }
 
-/** Returns the log-odds that the peak is found both in a reference and in a noisy query. */
-export function computeLogOdds({ units, bias }: PeakModel, features: number[]): number {
+/** Returns the log-odds of the label that the network was fitted on. */
+export function computeLogOdds({ units, bias }: Network, features: number[]): number {
   let logOdds = bias;
   for (let index = 0; index < units.length; index++) {
     logOdds += units[index].outputWeight * computeActivation(units[index], features);
